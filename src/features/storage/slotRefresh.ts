@@ -1,0 +1,77 @@
+import {
+  computeSlotDiff,
+  getEarliestAffectedInstant,
+  type Change,
+  type Instant,
+  type LocalDate,
+  type SlotSource,
+} from '@lidwell/core';
+
+import {listFactsBetween, listRecords} from './recordRepository';
+import {deleteSlots, listSlots, replaceSlots} from './slotRepository';
+import type {SqlExecutor} from './sql';
+
+type ReplayState = {horizonDate: LocalDate | null; staleFrom: Instant | null};
+
+/** Records that `changes` invalidated slots, so that `refreshSlots` catches up even after a crash. */
+export const markSlotsStale = async (
+  sql: SqlExecutor,
+  ownerId: string,
+  changes: readonly Change[],
+): Promise<void> => {
+  const staleFrom = getEarliestAffectedInstant(changes);
+  if (staleFrom !== Infinity) {
+    await sql.execute(
+      `INSERT INTO replay_states (owner_id, stale_from) VALUES (?, ?)
+       ON CONFLICT (owner_id) DO UPDATE SET stale_from = excluded.stale_from
+       WHERE stale_from IS NULL OR stale_from > excluded.stale_from`,
+      [ownerId, staleFrom],
+    );
+  }
+};
+
+/** Replays one owner's stale slots and extends them to the horizon of `now`. */
+export const refreshSlots = async (
+  sql: SqlExecutor,
+  ownerId: string,
+  now: Instant,
+): Promise<void> => {
+  const [state] = await sql.execute<ReplayState>(
+    'SELECT horizon_date AS horizonDate, stale_from AS staleFrom FROM replay_states WHERE owner_id = ?',
+    [ownerId],
+  );
+  if (!state) {
+    return;
+  }
+  const source: SlotSource = {
+    loadTimingChanges: () => listRecords(sql, ownerId, 'timingChange'),
+    loadSchedules: () => listRecords(sql, ownerId, 'schedule'),
+    loadLidEvents: since => listFactsBetween(sql, ownerId, 'lidEvent', since),
+    loadDoseActions: since =>
+      listFactsBetween(sql, ownerId, 'doseAction', since),
+    loadSlots: fromDate =>
+      listSlots(sql, ownerId, {fromDate, toDate: '9999-12-31'}),
+    loadHorizonDate: () => Promise.resolve(state.horizonDate),
+  };
+  const diff = await computeSlotDiff(source, state.staleFrom ?? Infinity, now);
+  if (diff) {
+    await deleteSlots(sql, diff.deletedSlots);
+    await replaceSlots(sql, diff.upsertedSlots);
+    await sql.execute(
+      'UPDATE replay_states SET horizon_date = ?, stale_from = NULL WHERE owner_id = ?',
+      [diff.horizonDate, ownerId],
+    );
+  }
+};
+
+/** Refreshes the account's own slots and those of each followed patient. */
+export const refreshAllSlots = async (
+  sql: SqlExecutor,
+  now: Instant,
+): Promise<void> => {
+  for (const {ownerId} of await sql.execute<{ownerId: string}>(
+    'SELECT owner_id AS ownerId FROM replay_states',
+  )) {
+    await refreshSlots(sql, ownerId, now);
+  }
+};
