@@ -1,0 +1,86 @@
+import {
+  HOUR_MS,
+  planReminders,
+  type DoseSlot,
+  type Instant,
+} from '@lidwell/core';
+import {uniq} from 'es-toolkit';
+
+import {formatTime} from '../localisation/formatters';
+import {i18n} from '../localisation/i18n';
+import type {ReminderNotification} from './Notifications';
+import type {ReminderInputs} from './reminderInputs';
+
+const RECENT_OPENING_MS = 4 * HOUR_MS;
+
+const formatInstant = (instant: Instant, inputs: ReminderInputs): string =>
+  formatTime(instant, inputs.settings.timezone, inputs.uses24HourClock);
+
+/** One sentence for each dose time: a repeat can coincide with a later dose's first reminder. */
+const describeDoses = (
+  slots: readonly DoseSlot[],
+  inputs: ReminderInputs,
+): string[] =>
+  uniq(slots.map(slot => slot.scheduledAt)).map(scheduledAt => {
+    const names = slots
+      .filter(slot => slot.scheduledAt === scheduledAt)
+      .map(
+        slot =>
+          // A paged restore can deliver a schedule before its medication.
+          inputs.medicationNames.get(slot.medicationId) ??
+          i18n.t('reminders:unnamedMedication'),
+      );
+    return i18n.t('reminders:medicationsAtTime', {
+      medications: names.sort().join(', '),
+      time: formatInstant(scheduledAt, inputs),
+    });
+  });
+
+/** Rule 16: names the unresolved medications and an opening of the last four hours. */
+export const buildDoseNotification = (
+  at: Instant,
+  slots: readonly DoseSlot[],
+  inputs: ReminderInputs,
+): ReminderNotification => {
+  const sentences = describeDoses(slots, inputs);
+  const {lastOpenedAt} = inputs;
+  if (lastOpenedAt !== null && at - lastOpenedAt <= RECENT_OPENING_MS) {
+    const time = formatInstant(lastOpenedAt, inputs);
+    sentences.push(i18n.t('reminders:lastOpening', {time}));
+  }
+  return {
+    id: `dose-${at}`,
+    kind: 'dose',
+    at,
+    title: i18n.t('reminders:doseTitle'),
+    body: sentences.join(' '),
+    slotIds: slots.map(slot => slot.id),
+  };
+};
+
+const buildOpenAppNotification = (at: Instant): ReminderNotification => ({
+  id: `open-app-${at}`,
+  kind: 'openApp',
+  at,
+  title: i18n.t('reminders:openAppTitle'),
+  body: i18n.t('reminders:openAppBody'),
+  slotIds: [],
+});
+
+/** Rule 17: the future notifications that the system should hold, soonest first. */
+export const planNotifications = (
+  inputs: ReminderInputs,
+): ReminderNotification[] => {
+  const {doseReminders, openAppNoticeAt} = planReminders(
+    inputs.pendingSlots,
+    inputs.settings,
+    inputs.now,
+  );
+  const notifications = doseReminders.map(({at, slots}) =>
+    buildDoseNotification(at, slots, inputs),
+  );
+  if (openAppNoticeAt !== null) {
+    notifications.push(buildOpenAppNotification(openAppNoticeAt));
+  }
+  return notifications;
+};
