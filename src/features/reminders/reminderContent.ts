@@ -6,7 +6,7 @@ import {
 } from '@lidwell/core';
 import {uniq} from 'es-toolkit';
 
-import {formatTime} from '../localisation/formatters';
+import {formatMedicationName, formatTime} from '../localisation/formatters';
 import {i18n} from '../localisation/i18n';
 import type {ReminderNotification} from './Notifications';
 import type {ReminderInputs} from './reminderInputs';
@@ -16,6 +16,18 @@ const RECENT_OPENING_MS = 4 * HOUR_MS;
 const formatInstant = (instant: Instant, inputs: ReminderInputs): string =>
   formatTime(instant, inputs.settings.timezone, inputs.uses24HourClock);
 
+const formatSlotName = (
+  {medicationId, strength}: DoseSlot,
+  {medicationNames}: ReminderInputs,
+): string =>
+  formatMedicationName({
+    // A paged pull can deliver a schedule before its medication.
+    name:
+      medicationNames.get(medicationId) ??
+      i18n.t('reminders:unnamedMedication'),
+    strength,
+  });
+
 /** One sentence for each dose time: a repeat can coincide with a later dose's first reminder. */
 const describeDoses = (
   slots: readonly DoseSlot[],
@@ -24,12 +36,7 @@ const describeDoses = (
   uniq(slots.map(slot => slot.scheduledAt)).map(scheduledAt => {
     const names = slots
       .filter(slot => slot.scheduledAt === scheduledAt)
-      .map(
-        slot =>
-          // A paged restore can deliver a schedule before its medication.
-          inputs.medicationNames.get(slot.medicationId) ??
-          i18n.t('reminders:unnamedMedication'),
-      );
+      .map(slot => formatSlotName(slot, inputs));
     return i18n.t('reminders:medicationsAtTime', {
       medications: names.sort().join(', '),
       time: formatInstant(scheduledAt, inputs),
@@ -43,8 +50,12 @@ export const buildDoseNotification = (
   inputs: ReminderInputs,
 ): ReminderNotification => {
   const sentences = describeDoses(slots, inputs);
-  const {lastOpenedAt} = inputs;
-  if (lastOpenedAt !== null && at - lastOpenedAt <= RECENT_OPENING_MS) {
+  const {lastOpenedAt, now} = inputs;
+  const isOpeningRecent =
+    lastOpenedAt !== null &&
+    lastOpenedAt >= at - RECENT_OPENING_MS &&
+    lastOpenedAt <= Math.max(at, now);
+  if (isOpeningRecent) {
     const time = formatInstant(lastOpenedAt, inputs);
     sentences.push(i18n.t('reminders:lastOpening', {time}));
   }
@@ -70,15 +81,16 @@ const buildOpenAppNotification = (at: Instant): ReminderNotification => ({
 /** Rule 17: the future notifications that the system should hold, soonest first. */
 export const planNotifications = (
   inputs: ReminderInputs,
+  maxCount: number,
 ): ReminderNotification[] => {
   const {doseReminders, openAppNoticeAt} = planReminders(
     inputs.pendingSlots,
     inputs.settings,
     inputs.now,
   );
-  const notifications = doseReminders.map(({at, slots}) =>
-    buildDoseNotification(at, slots, inputs),
-  );
+  const notifications = doseReminders
+    .slice(0, maxCount - 1)
+    .map(({at, slots}) => buildDoseNotification(at, slots, inputs));
   if (openAppNoticeAt !== null) {
     notifications.push(buildOpenAppNotification(openAppNoticeAt));
   }

@@ -7,6 +7,8 @@ import type {ReminderInputs} from './reminderInputs';
 
 /** How long the system may take to display a reminder before the app displays it itself. */
 const DELIVERY_TIMEOUT_MS = MINUTE_MS;
+/** Rule 17's cap. An overdue reminder counts against it until it is delivered. */
+const MAX_PENDING_COUNT = 50;
 
 export type SystemNotifications = {
   pending: readonly ReminderNotification[];
@@ -78,7 +80,6 @@ export const diffReminders = (
   {pending, displayed, armedIds}: SystemNotifications,
 ): ReminderDiff => {
   const {now, pendingSlots} = inputs;
-  const planned = planNotifications(inputs);
   // The plan holds only the future. Cancelling an overdue reminder for that reason would lose it.
   const overdue = pending.filter(({at}) => at <= now);
   const current = listCurrentReminders([...displayed, ...overdue], inputs);
@@ -90,6 +91,10 @@ export const diffReminders = (
     reminder =>
       now < reminder.at + DELIVERY_TIMEOUT_MS &&
       includesEqual(pending, reminder),
+  );
+  const planned = planNotifications(
+    inputs,
+    MAX_PENDING_COUNT - awaitingDelivery.length,
   );
   const currentSlotIds = new Set(current.flatMap(({slotIds}) => slotIds));
 
