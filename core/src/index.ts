@@ -4,7 +4,8 @@ export {canMarkSlot, canUndoSlot} from './doses/markRules';
 export {
   findUnmatchedOpeningIds,
   matchesCompartment,
-  REOPEN_INTERVAL_MS,
+  isMatchable,
+  isReopening,
 } from './doses/matchingRules';
 export * from './doses/replay';
 export {isNamedBySchedule} from './doses/scheduleRules';

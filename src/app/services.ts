@@ -1,3 +1,4 @@
+import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 
 import type {PillboxLink} from '../features/pillbox/PillboxLink';
@@ -55,6 +56,8 @@ export type DateTimePickerProps = {
 /** Everything that the app needs from its platform. An entry point provides it. */
 export type Services = {
   serverUrl: string;
+  /** Defaults to the platform's HTTP transport. */
+  httpAdapter?: AxiosAdapter;
   clock: Clock;
   pillboxLink: PillboxLink;
   sqlDriver: SqlDriver;

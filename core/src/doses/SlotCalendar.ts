@@ -1,6 +1,6 @@
 import {memoize} from 'es-toolkit';
 
-import type {Schedule} from '../records/facts';
+import type {Recurrence, Schedule} from '../records/facts';
 import {formatSlotId} from '../records/ids';
 import {
   getIsoWeekday,
@@ -25,7 +25,7 @@ const getCachedDate = memoize(toLocalDate);
 
 /** Rule 1: weekday 1 is Monday, and the start and end dates are inclusive. */
 export const getScheduledTimes = (
-  schedule: Schedule,
+  schedule: Recurrence,
   day: EpochDay,
 ): readonly WallTime[] => {
   const date = getCachedDate(day);

@@ -1,6 +1,6 @@
 import type {DoseAction, LidEvent} from '../records/facts';
 import {MINUTE_MS} from '../time/durations';
-import {getUtcEpochDay} from '../time/localDate';
+import {getUtcEpochDay, type Instant} from '../time/localDate';
 import {
   compareSlots,
   isSlotResolved,
@@ -21,8 +21,10 @@ export const matchesCompartment = (
   slot.compartment === opening.compartment;
 
 /** Rule 11: a medication takes no opening less than 5 minutes after one that it took. */
-const isReopening = (calendar: SlotCalendar, opening: LidEvent): boolean =>
-  opening.openedAt - calendar.lastMatchedOpeningAt < REOPEN_INTERVAL_MS;
+export const isReopening = (
+  opening: LidEvent,
+  previousOpenedAt: Instant,
+): boolean => opening.openedAt - previousOpenedAt < REOPEN_INTERVAL_MS;
 
 const listSlotsWithOpenWindow = (
   calendar: SlotCalendar,
@@ -57,7 +59,7 @@ export const matchOpening = (
   calendar: SlotCalendar,
   opening: LidEvent,
 ): void => {
-  if (isReopening(calendar, opening)) {
+  if (isReopening(opening, calendar.lastMatchedOpeningAt)) {
     return;
   }
   const earliestSlot = listSlotsWithOpenWindow(calendar, opening)
@@ -101,10 +103,7 @@ export const findUnmatchedOpeningIds = (
   }
   let lastExcludedAt = -Infinity;
   for (const opening of sortedOpenings) {
-    if (
-      excludedIds.has(opening.id) ||
-      opening.openedAt - lastExcludedAt < REOPEN_INTERVAL_MS
-    ) {
+    if (excludedIds.has(opening.id) || isReopening(opening, lastExcludedAt)) {
       excludedIds.add(opening.id);
       lastExcludedAt = opening.openedAt;
     }

@@ -1,4 +1,4 @@
-import type {Schedule} from '../records/facts';
+import type {Recurrence, Schedule} from '../records/facts';
 import {pickDosage} from '../records/mutableRecords';
 import {toEpochDay, type EpochDay, type Instant} from '../time/localDate';
 import {getSlotStatus, type DoseSlot} from './slot';
@@ -6,7 +6,7 @@ import {getScheduledTimes, type SlotCalendar} from './SlotCalendar';
 
 export const isNamedBySchedule = (
   slot: DoseSlot,
-  schedule: Schedule,
+  schedule: Recurrence,
 ): boolean =>
   getScheduledTimes(schedule, toEpochDay(slot.date)).includes(slot.time);
 

@@ -54,17 +54,21 @@ export const applyTimingChange = (
 };
 
 /** Two consecutive doses of one medication. */
-export type DoseGap = {first: DoseSlot; second: DoseSlot; durationMs: number};
+export type DoseGap<Slot extends DoseSlot> = {
+  first: Slot;
+  second: Slot;
+  durationMs: number;
+};
 
-const listDoseGaps = (slots: readonly DoseSlot[]): DoseGap[] => {
+const listDoseGaps = <Slot extends DoseSlot>(
+  slots: readonly Slot[],
+): DoseGap<Slot>[] => {
   // Within one medication, id order is wall-clock order, which a zone change preserves.
   const orderedSlots = slots
     .filter(slot => slot.mark !== 'skipped')
     .sort(compareIds);
   return Object.values(groupBy(orderedSlots, slot => slot.medicationId))
-    .flatMap(
-      medicationSlots => windowed(medicationSlots, 2) as [DoseSlot, DoseSlot][],
-    )
+    .flatMap(medicationSlots => windowed(medicationSlots, 2) as [Slot, Slot][])
     .map(([first, second]) => ({
       first,
       second,
@@ -73,11 +77,11 @@ const listDoseGaps = (slots: readonly DoseSlot[]): DoseGap[] => {
 };
 
 /** Rule 8: finds the pending doses that a zone change puts at most half as long after the dose before. */
-export const findHalvedGaps = (
-  slotsBefore: readonly DoseSlot[],
-  slotsAfter: readonly DoseSlot[],
+export const findHalvedGaps = <Slot extends DoseSlot>(
+  slotsBefore: readonly Slot[],
+  slotsAfter: readonly Slot[],
   now: Instant,
-): DoseGap[] => {
+): DoseGap<Slot>[] => {
   const previousDurations = new Map(
     listDoseGaps(slotsBefore).map(gap => [gap.second.id, gap.durationMs]),
   );

@@ -21,8 +21,8 @@ import {
 } from './fields';
 import {createIssue} from './issues';
 
-// Bounds the number of slots that one schedule can generate.
-const MIN_SCHEDULE_INSTANT = Date.UTC(2015, 0);
+/** Bounds the number of slots that one schedule can generate. */
+export const MIN_SCHEDULE_INSTANT = Date.UTC(2015, 0);
 
 export const timingChangeSchema = z
   .object({
@@ -108,5 +108,10 @@ export const doseActionSchema = z
 
 export type TimingChange = z.output<typeof timingChangeSchema>;
 export type Schedule = z.output<typeof scheduleSchema>;
+/** The part of a schedule that decides which slots it names. */
+export type Recurrence = Pick<
+  Schedule,
+  'active' | 'times' | 'weekdays' | 'startDate' | 'endDate'
+>;
 export type LidEvent = z.output<typeof lidEventSchema>;
 export type DoseAction = z.output<typeof doseActionSchema>;

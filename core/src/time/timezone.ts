@@ -23,10 +23,23 @@ const getZone = (timezone: string): moment.MomentZone => {
   return zone;
 };
 
+/** Returns the local date and time as milliseconds since a zoneless 1970-01-01 00:00. */
+const toWallClockMs = (instant: Instant, timezone: string): number =>
+  instant - getZone(timezone).utcOffset(instant) * MINUTE_MS;
+
 export const getLocalDate = (instant: Instant, timezone: string): LocalDate =>
-  toLocalDate(
-    getUtcEpochDay(instant - getZone(timezone).utcOffset(instant) * MINUTE_MS),
-  );
+  toLocalDate(getUtcEpochDay(toWallClockMs(instant, timezone)));
+
+export const getWallTime = (instant: Instant, timezone: string): WallTime =>
+  new Date(toWallClockMs(instant, timezone)).toISOString().slice(11, 16);
+
+export const haveSameUtcOffset = (
+  firstTimezone: string,
+  secondTimezone: string,
+  instant: Instant,
+): boolean =>
+  toWallClockMs(instant, firstTimezone) ===
+  toWallClockMs(instant, secondTimezone);
 
 const parseWallTimeMs = memoize(
   (time: WallTime) =>

@@ -1,6 +1,12 @@
-import {MINUTE_MS, type Change, type Instant} from '@lidwell/core';
+import {
+  MIN_SCHEDULE_INSTANT,
+  MINUTE_MS,
+  type Change,
+  type Instant,
+} from '@lidwell/core';
 import {v4 as uuidV4} from 'uuid';
 
+import {CommandRefusedError} from './CommandRefusedError';
 import {defineLocalValue} from './localValues';
 import {enqueueChanges} from './outboxRepository';
 import {replaceRecords} from './recordRepository';
@@ -26,6 +32,9 @@ export class StoreTransaction {
 
   /** Returns the instant of a user action: now, and at least 1 ms after the previous action. */
   async createTimestamp(): Promise<Instant> {
+    if (this.now < MIN_SCHEDULE_INSTANT) {
+      throw new CommandRefusedError('invalidClock');
+    }
     const lastTimestamp = await lastTimestampValue.read(this.sql);
     const isLastTimestampValid =
       lastTimestamp - this.now <= MAX_TIMESTAMP_LEAD_MS;
@@ -56,3 +65,20 @@ export const getEditTimestamp = (
   timestamp: Instant,
   editedRecord: {updatedAt: Instant} | null,
 ): Instant => Math.max(timestamp, (editedRecord?.updatedAt ?? 0) + 1);
+
+/**
+ * Returns the instants at which to append a schedule or timing change. If a clock
+ * that runs ahead dated one of `existingFacts` in the future, the change is appended
+ * twice: to take effect now, and again so that the older fact cannot revert it.
+ */
+export const listEffectiveInstants = (
+  timestamp: Instant,
+  existingFacts: readonly {effectiveFrom: Instant}[],
+): Instant[] => {
+  const latestInstant = Math.max(
+    ...existingFacts.map(fact => fact.effectiveFrom),
+  );
+  return latestInstant < timestamp
+    ? [timestamp]
+    : [timestamp, latestInstant + 1];
+};

@@ -19,15 +19,25 @@ export const markSlotsStale = async (
   ownerId: string,
   changes: readonly Change[],
 ): Promise<void> => {
+  await sql.execute(
+    'INSERT OR IGNORE INTO replay_states (owner_id) VALUES (?)',
+    [ownerId],
+  );
   const staleFrom = getEarliestAffectedInstant(changes);
   if (staleFrom !== Infinity) {
     await sql.execute(
-      `INSERT INTO replay_states (owner_id, stale_from) VALUES (?, ?)
-       ON CONFLICT (owner_id) DO UPDATE SET stale_from = excluded.stale_from
-       WHERE stale_from IS NULL OR stale_from > excluded.stale_from`,
-      [ownerId, staleFrom],
+      'UPDATE replay_states SET stale_from = ? WHERE owner_id = ? AND (stale_from IS NULL OR stale_from > ?)',
+      [staleFrom, ownerId, staleFrom],
     );
   }
+};
+
+/** Lists every owner with records on this phone: the account and its followed patients. */
+export const listOwnerIds = async (sql: SqlExecutor): Promise<string[]> => {
+  const rows = await sql.execute<{ownerId: string}>(
+    'SELECT owner_id AS ownerId FROM replay_states',
+  );
+  return rows.map(row => row.ownerId);
 };
 
 /** Replays one owner's stale slots and extends them to the horizon of `now`. */
@@ -64,14 +74,11 @@ export const refreshSlots = async (
   }
 };
 
-/** Refreshes the account's own slots and those of each followed patient. */
 export const refreshAllSlots = async (
   sql: SqlExecutor,
   now: Instant,
 ): Promise<void> => {
-  for (const {ownerId} of await sql.execute<{ownerId: string}>(
-    'SELECT owner_id AS ownerId FROM replay_states',
-  )) {
+  for (const ownerId of await listOwnerIds(sql)) {
     await refreshSlots(sql, ownerId, now);
   }
 };

@@ -6,6 +6,7 @@ import {
   type DateRange,
   type DoseSlot,
   type Instant,
+  type LocalDate,
 } from '@lidwell/core';
 import {snakeCase} from 'es-toolkit';
 
@@ -79,11 +80,11 @@ export const hasMedicationSlots = async (
   sql: SqlExecutor,
   ownerId: string,
   medicationId: string,
-  {fromDate, toDate}: DateRange,
+  fromDate: LocalDate,
 ): Promise<boolean> => {
   const rows = await sql.execute(
-    'SELECT 1 FROM dose_slots WHERE owner_id = ? AND date BETWEEN ? AND ? AND medication_id = ? LIMIT 1',
-    [ownerId, fromDate, toDate, medicationId],
+    'SELECT 1 FROM dose_slots WHERE owner_id = ? AND date >= ? AND medication_id = ? LIMIT 1',
+    [ownerId, fromDate, medicationId],
   );
   return rows.length > 0;
 };

@@ -1,0 +1,114 @@
+import {
+  canMarkSlot,
+  canUndoSlot,
+  getUtcMidnight,
+  type DoseAction,
+  type DoseSlot,
+} from '@lidwell/core';
+
+import {CommandRefusedError} from '../storage/CommandRefusedError';
+import {listFactsBetween} from '../storage/recordRepository';
+import {findSlot} from '../storage/slotRepository';
+import type {StoreTransaction} from '../storage/StoreTransaction';
+
+export type Mark =
+  {kind: 'taken'; note: string} | {kind: 'skipped'; note: string | null};
+
+const getSlot = async (
+  {sql, ownerId}: StoreTransaction,
+  slotId: string,
+): Promise<DoseSlot> => {
+  const slot = await findSlot(sql, ownerId, slotId);
+  if (!slot) {
+    throw new CommandRefusedError('slotNotFound');
+  }
+  return slot;
+};
+
+const appendDoseAction = async (
+  transaction: StoreTransaction,
+  slot: DoseSlot,
+  fields: Pick<DoseAction, 'kind' | 'note' | 'lidEventId'>,
+): Promise<void> => {
+  const recentActions = await listFactsBetween(
+    transaction.sql,
+    transaction.ownerId,
+    'doseAction',
+    getUtcMidnight(slot.date),
+  );
+  // It must replay after the slot's earlier actions, even those from a clock that runs ahead.
+  const at = Math.max(
+    await transaction.createTimestamp(),
+    ...recentActions
+      .filter(action => action.slotId === slot.id)
+      .map(action => action.at + 1),
+  );
+  await transaction.saveChanges([
+    {
+      type: 'doseAction',
+      record: {
+        ...transaction.createRecordFields(at),
+        ...fields,
+        at,
+        slotId: slot.id,
+      },
+    },
+  ]);
+};
+
+/** Rule 13. */
+export const markSlots = async (
+  transaction: StoreTransaction,
+  {slotIds, mark}: {slotIds: readonly string[]; mark: Mark},
+): Promise<void> => {
+  for (const slotId of slotIds) {
+    const slot = await getSlot(transaction, slotId);
+    if (!canMarkSlot(slot)) {
+      throw new CommandRefusedError('slotAlreadyResolved');
+    }
+    await appendDoseAction(transaction, slot, {...mark, lidEventId: null});
+  }
+};
+
+/** Skips as part of a plan change. A slot that was resolved or removed since the preview is left alone. */
+export const skipUnresolvedSlots = async (
+  transaction: StoreTransaction,
+  slotIds: readonly string[],
+): Promise<void> => {
+  for (const slotId of slotIds) {
+    const slot = await findSlot(transaction.sql, transaction.ownerId, slotId);
+    if (slot && canMarkSlot(slot)) {
+      await appendDoseAction(transaction, slot, {
+        kind: 'skipped',
+        note: null,
+        lidEventId: null,
+      });
+    }
+  }
+};
+
+/** Rule 14: clears the slot's mark or, if it has none, unmatches its opening. */
+export const undoSlots = async (
+  transaction: StoreTransaction,
+  slotIds: readonly string[],
+): Promise<void> => {
+  for (const slotId of slotIds) {
+    const slot = await getSlot(transaction, slotId);
+    if (!canUndoSlot(slot, transaction.now)) {
+      throw new CommandRefusedError('undoUnavailable');
+    }
+    if (slot.mark === null) {
+      await appendDoseAction(transaction, slot, {
+        kind: 'unmatch',
+        note: null,
+        lidEventId: slot.lidEventId,
+      });
+    } else {
+      await appendDoseAction(transaction, slot, {
+        kind: 'unmark',
+        note: null,
+        lidEventId: null,
+      });
+    }
+  }
+};

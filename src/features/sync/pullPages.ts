@@ -1,0 +1,147 @@
+import {
+  mergeChanges,
+  type CaregiverLink,
+  type Change,
+  type Instant,
+  type PullResponse,
+} from '@lidwell/core';
+import {clamp, groupBy, isEqual, keyBy} from 'es-toolkit';
+
+import type {ApiClient} from '../api/client';
+import {pullChanges} from '../api/syncRequests';
+import type {AccountStore} from '../storage/AccountStore';
+import {
+  deleteOwnerData,
+  listRecordsByIds,
+  replaceRecords,
+} from '../storage/recordRepository';
+import {
+  listOwnerIds,
+  markSlotsStale,
+  refreshAllSlots,
+} from '../storage/slotRefresh';
+import type {SqlExecutor} from '../storage/sql';
+import type {StoreTransaction} from '../storage/StoreTransaction';
+import {pullStateValue} from './pullState';
+
+/** Merges pulled records of one owner and type. A newer local version stays, and is still in the outbox. */
+const mergeRecordGroup = async (
+  sql: SqlExecutor,
+  pulledChanges: readonly Change[],
+): Promise<void> => {
+  const [firstChange] = pulledChanges;
+  if (!firstChange) {
+    return;
+  }
+  const {type} = firstChange;
+  const {ownerId} = firstChange.record;
+  const localRecords = await listRecordsByIds(
+    sql,
+    ownerId,
+    type,
+    pulledChanges.map(change => change.record.id),
+  );
+  const localRecordsById = keyBy(localRecords, record => record.id);
+
+  const newVersions: Change[] = [];
+  const replacedVersions: Change[] = [];
+  for (const pulledChange of pulledChanges) {
+    const localRecord = localRecordsById[pulledChange.record.id];
+    if (!localRecord) {
+      newVersions.push(pulledChange);
+      continue;
+    }
+    const localChange = {type, record: localRecord} as Change;
+    const mergedChange = mergeChanges(pulledChange, localChange);
+    if (!isEqual(mergedChange, localChange)) {
+      newVersions.push(mergedChange);
+      replacedVersions.push(localChange);
+    }
+  }
+  await replaceRecords(sql, newVersions);
+  await markSlotsStale(sql, ownerId, [...newVersions, ...replacedVersions]);
+};
+
+/** Erases each patient that the account no longer follows, and drops each stored link that is not in `activeLinks`. */
+export const removeEndedLinks = async (
+  {sql, ownerId}: StoreTransaction,
+  activeLinks: readonly CaregiverLink[],
+): Promise<void> => {
+  for (const storedOwnerId of await listOwnerIds(sql)) {
+    if (
+      storedOwnerId !== ownerId &&
+      !activeLinks.some(link => link.patientId === storedOwnerId)
+    ) {
+      await deleteOwnerData(sql, storedOwnerId);
+    }
+  }
+  const state = await pullStateValue.read(sql);
+  const links = state.links.filter(link =>
+    activeLinks.some(activeLink => activeLink.id === link.id),
+  );
+  await pullStateValue.write(sql, {...state, links});
+};
+
+const applyPage = async (
+  transaction: StoreTransaction,
+  page: PullResponse,
+  serverClockOffsetMs: number,
+): Promise<void> => {
+  const {sql, now} = transaction;
+  const {cursor, links, serverTime} = page;
+  for (const changes of Object.values(
+    groupBy(page.changes, ({type, record}) => `${record.ownerId}/${type}`),
+  )) {
+    await mergeRecordGroup(sql, changes);
+  }
+  await removeEndedLinks(transaction, links);
+  if (page.more) {
+    // Replaying half a history would show false misses, so slots and new links wait for the last page.
+    await pullStateValue.write(sql, {
+      ...(await pullStateValue.read(sql)),
+      cursor,
+    });
+  } else {
+    await refreshAllSlots(sql, now);
+    await pullStateValue.write(sql, {
+      cursor,
+      links,
+      isRestored: true,
+      lastPulledAt: serverTime,
+      serverClockOffsetMs,
+    });
+  }
+};
+
+/** The smallest offset that puts `serverTime` within the request, so that latency never counts as skew. */
+const estimateClockOffset = (
+  serverTime: Instant,
+  sentAt: Instant,
+  receivedAt: Instant,
+): number => serverTime - clamp(serverTime, sentAt, receivedAt);
+
+/** Downloads every change after the stored cursor. Each page commits with its cursor. */
+export const pullPages = async (
+  store: AccountStore,
+  client: ApiClient,
+  signal: AbortSignal,
+  onPage: (changeCount: number) => void,
+): Promise<void> => {
+  let {cursor} = await store.read(sql => pullStateValue.read(sql));
+  let hasMorePages = true;
+  while (hasMorePages) {
+    const sentAt = store.clock.now();
+    const page = await pullChanges(client, cursor, signal);
+    const serverClockOffsetMs = estimateClockOffset(
+      page.serverTime,
+      sentAt,
+      store.clock.now(),
+    );
+    onPage(page.changes.length);
+    await store.write(transaction =>
+      applyPage(transaction, page, serverClockOffsetMs),
+    );
+    cursor = page.cursor;
+    hasMorePages = page.more;
+  }
+};

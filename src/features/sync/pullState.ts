@@ -1,0 +1,27 @@
+import {MINUTE_MS, type CaregiverLink, type Instant} from '@lidwell/core';
+
+import {defineLocalValue} from '../storage/localValues';
+
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
+export type PullState = {
+  cursor: string | null;
+  /** Whether a pull has run to its end since this sign-in. */
+  isRestored: boolean;
+  links: CaregiverLink[];
+  /** The server's time at the end of the last complete pull. */
+  lastPulledAt: Instant | null;
+  /** Server time minus phone time. */
+  serverClockOffsetMs: number;
+};
+
+export const pullStateValue = defineLocalValue<PullState>('pullState', {
+  cursor: null,
+  isRestored: false,
+  links: [],
+  lastPulledAt: null,
+  serverClockOffsetMs: 0,
+});
+
+export const isPhoneClockWrong = ({serverClockOffsetMs}: PullState): boolean =>
+  Math.abs(serverClockOffsetMs) > MAX_CLOCK_SKEW_MS;
