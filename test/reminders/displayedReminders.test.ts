@@ -113,6 +113,21 @@ describe('when the system delivers late', () => {
     expect(fixture.getPending()[0].at).toBe(getInstant('08:15'));
   });
 
+  test('it counts against the cap of 50', async () => {
+    await fixture.saveMedication({times: ['08:00', '14:00', '20:00']});
+
+    expect(fixture.getPending()).toHaveLength(50);
+    expect(fixture.getPending().at(-1).title).toMatch(/^Open Lidwell/);
+  });
+
+  test('it is displayed at once if its text is out of date', async () => {
+    await fixture.saveOpening({openedAt: getInstant('06:40')});
+
+    expect(fixture.getDisplayed()).toMatchObject([
+      {body: expect.stringContaining('last opened at 06:40')},
+    ]);
+  });
+
   test('an opening cancels it', async () => {
     await fixture.saveOpening();
     await fixture.scheduler.stop();
