@@ -16,12 +16,15 @@ export type MailInbox = {
   listMessages: () => MailMessage[];
   /** Resolves with the newest code for `email` that no earlier call has returned. */
   waitForSignInCode: (email: string) => Promise<string>;
+  onMessage: (listener: () => void) => void;
   clear: () => void;
   stop: () => Promise<void>;
 };
 
-const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
 const SIGN_IN_CODE_TIMEOUT_MS = 10_000;
+
+export const findSignInCode = ({text}: MailMessage): string | undefined =>
+  /\b\d{6}\b/.exec(text)?.[0];
 
 /** Starts a real SMTP server on a free loopback port and keeps what it receives in memory. */
 export const startMailInbox = async (): Promise<MailInbox> => {
@@ -52,7 +55,7 @@ export const startMailInbox = async (): Promise<MailInbox> => {
 
   const takeSignInCode = (email: string): string | undefined => {
     for (const message of [...messages].reverse()) {
-      const code = SIGN_IN_CODE_PATTERN.exec(message.text)?.[0];
+      const code = findSignInCode(message);
       if (code && message.to === email && !returnedMessages.has(message)) {
         returnedMessages.add(message);
         return code;
@@ -80,6 +83,7 @@ export const startMailInbox = async (): Promise<MailInbox> => {
     smtpUrl: `smtp://127.0.0.1:${port}`,
     listMessages: () => [...messages],
     waitForSignInCode,
+    onMessage: listener => void events.on('message', listener),
     clear: () => {
       messages = [];
     },
