@@ -1,7 +1,11 @@
 import {noop} from 'es-toolkit';
 
 import type {AppLifecycle} from '../../src/app/services';
-import type {SqlDriver, SqlValue} from '../../src/features/storage/sql';
+import type {
+  SqlConnection,
+  SqlDriver,
+  SqlValue,
+} from '../../src/features/storage/sql';
 import type {Clock} from '../../src/shared/clock';
 
 export type StatementListener = (
@@ -20,6 +24,7 @@ const trackCleanup = (cleanups: Set<() => void>, cleanup: () => void) => {
 /** Wraps the services of one run of the app, so that none of its code runs after `terminate`. */
 export class AppProcess {
   isRunning = true;
+  private connection: SqlConnection | null = null;
   private readonly timers = new Set<() => void>();
   private readonly lifecycleSubscriptions = new Set<() => void>();
 
@@ -31,6 +36,9 @@ export class AppProcess {
     this.isRunning = false;
     this.timers.forEach(cancelTimer => cancelTimer());
     this.lifecycleSubscriptions.forEach(unsubscribe => unsubscribe());
+    // SQLite discards the open transaction of a process that died. With none open, ROLLBACK fails.
+    void this.connection?.execute('ROLLBACK').catch(noop);
+    void this.connection?.close();
   }
 
   wrapClock(clock: Clock): Clock {
@@ -70,6 +78,7 @@ export class AppProcess {
       deleteDatabase: name => driver.deleteDatabase(name),
       openDatabase: async name => {
         const connection = await driver.openDatabase(name);
+        this.connection = connection;
         return {
           ...connection,
           execute: async <Row>(statement: string, params?: SqlValue[]) => {

@@ -6,7 +6,6 @@ import {
   buildMedication,
   buildSchedule,
   buildTimingChange,
-  getInstant,
   MEDICATION_ID,
   OWNER_ID,
 } from '../../core/test/builders';
@@ -17,7 +16,7 @@ import {
 } from '../../dev/pillbox/VirtualPillbox';
 import {VirtualRadio, type GattOperation} from '../../dev/pillbox/VirtualRadio';
 import {SqlJsDriver} from '../../dev/standIns/SqlJsDriver';
-import {VirtualClock} from '../../dev/standIns/VirtualClock';
+import type {VirtualClock} from '../../dev/standIns/VirtualClock';
 import {VirtualSystem} from '../../dev/standIns/VirtualSystem';
 import {createBlePlxLink} from '../../src/features/pillbox/blePlx/createBlePlxLink';
 import {findPairedDevice} from '../../src/features/pillbox/deviceRepository';
@@ -31,19 +30,7 @@ import {
 import {findSlot} from '../../src/features/storage/slotRepository';
 import {AppProcess, type StatementListener} from './AppProcess';
 
-export const PLATFORMS = ['android', 'ios'] as const;
-
-export const NO_RESOURCES = {
-  timerCount: 0,
-  radioListenerCount: 0,
-  lifecycleListenerCount: 0,
-  connectionCount: 0,
-  pendingConnectCount: 0,
-};
-
-type PhoneOptions = Partial<RadioSettings> & {
-  pillboxState?: Partial<VirtualPillboxState>;
-};
+export const DISK_FULL_ERROR = new Error('database or disk is full');
 
 const loadSqlJs = once(() => initSqlJs());
 const drivers = new Set<SqlJsDriver>();
@@ -109,7 +96,6 @@ export class TestPhone {
   terminateApp() {
     this.process.terminate();
     this.radio.terminateApp();
-    this.driver.abortConnections();
   }
 
   async restartApp() {
@@ -127,6 +113,14 @@ export class TestPhone {
   async selectPillbox(pillbox = this.pillbox) {
     const flow = await this.startScan();
     await flow.selectPillbox(this.radio.getBleId(pillbox));
+    await this.clock.flush();
+    return flow;
+  }
+
+  async selectUnreachablePillbox(pillbox = this.pillbox) {
+    const flow = await this.startScan();
+    this.radio.setInRange(pillbox, false);
+    void flow.selectPillbox(this.radio.getBleId(pillbox));
     await this.clock.flush();
     return flow;
   }
@@ -192,7 +186,7 @@ export class TestPhone {
   setDiskFull(isFull: boolean) {
     this.statementListener = (statement, phase) => {
       if (isFull && statement === 'COMMIT' && phase === 'before') {
-        throw new Error('database or disk is full');
+        throw DISK_FULL_ERROR;
       }
     };
   }
@@ -257,21 +251,3 @@ export class TestPhone {
     };
   }
 }
-
-/** Starts the app at 05:00, with an unpaired box in range. */
-export const createPhone = async ({
-  pillboxState,
-  ...settings
-}: PhoneOptions = {}) => {
-  const clock = new VirtualClock(getInstant('05:00'));
-  const pillbox = new VirtualPillbox(clock, {logId: 1, ...pillboxState});
-  const phone = new TestPhone(clock, pillbox, settings);
-  await phone.startApp();
-  return phone;
-};
-
-export const createPairedPhone = async (options: PhoneOptions = {}) => {
-  const phone = await createPhone(options);
-  await phone.pairPillbox();
-  return phone;
-};

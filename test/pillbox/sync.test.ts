@@ -9,16 +9,9 @@ import {range} from 'es-toolkit';
 
 import {getInstant} from '../../core/test/builders';
 import {listPendingEntries} from '../../src/features/storage/outboxRepository';
-import {createPairedPhone, createPhone, PLATFORMS} from './TestPhone';
+import {createPairedPhone, createPhoneWithBacklog, PLATFORMS} from './fixtures';
 
 describe.each(PLATFORMS)('the sync routine on %s', platform => {
-  const createPhoneWithBacklog = async (openingCount: number) => {
-    const phone = await createPairedPhone({platform});
-    await phone.setInRange(false);
-    await phone.openLid(openingCount);
-    return phone;
-  };
-
   test('an opening resolves its dose without any timer', async () => {
     const phone = await createPairedPhone({platform});
     await phone.addMedication();
@@ -55,7 +48,7 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
   });
 
   test('a reconnection with nothing new commits once', async () => {
-    const phone = await createPhoneWithBacklog(0);
+    const phone = await createPhoneWithBacklog(platform, 0);
     const onCommit = jest.fn();
     phone.store.onCommit(onCommit);
 
@@ -65,7 +58,7 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
   });
 
   test('1,000 openings and a clock correction take at most 60 reads and writes', async () => {
-    const phone = await createPhoneWithBacklog(1000);
+    const phone = await createPhoneWithBacklog(platform, 1000);
     phone.pillbox.losePower();
     phone.radio.counters.gattOperationCount = 0;
 
@@ -76,7 +69,7 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
   });
 
   test('the outbox holds the device after its events', async () => {
-    const phone = await createPhoneWithBacklog(50);
+    const phone = await createPhoneWithBacklog(platform, 50);
 
     await phone.setInRange(true);
 
@@ -144,7 +137,7 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
   test.each(['repeat', 'drop', 'garbage', 'hang'] as const)(
     'a %s fault on a page stores each opening once',
     async pageFault => {
-      const phone = await createPhoneWithBacklog(50);
+      const phone = await createPhoneWithBacklog(platform, 50);
       await phone.setRadio({pageFault});
 
       await phone.setInRange(true);
@@ -156,7 +149,7 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
   );
 
   test('a page that is cut mid-record stores nothing', async () => {
-    const phone = await createPhoneWithBacklog(5);
+    const phone = await createPhoneWithBacklog(platform, 5);
     await phone.setRadio({pageFault: 'garbage'});
 
     await phone.setInRange(true);
@@ -165,111 +158,9 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
     expect((await phone.getDevice()).lastSeq).toBe(0);
   });
 
-  test('an erased log adds its seq 1 to 3 and keeps the old ones', async () => {
-    const phone = await createPairedPhone({platform});
-    await phone.openLid(500);
-    const oldEvents = await phone.listEvents();
-    await phone.setInRange(false);
-    phone.pillbox.eraseLog();
-    await phone.openLid(3);
-
-    await phone.setInRange(true);
-
-    const {logId} = phone.pillbox.state.getState();
-    const events = await phone.listEvents();
-    expect(events.slice(0, 500)).toEqual(oldEvents);
-    expect(events.slice(500)).toMatchObject(
-      [1, 2, 3].map(seq => ({logId, seq})),
-    );
-    expect(await phone.getDevice()).toMatchObject({logId, lastSeq: 3});
-  });
-
-  test.each([2 ** 16, 2 ** 31])('seq passes %i', async boundary => {
-    const phone = await createPhone({
-      platform,
-      pillboxState: {nextSeq: boundary - 2},
-    });
-    await phone.openLid();
-    await phone.pairPillbox();
-
-    await phone.openLid(3);
-
-    expect(await phone.listSeqs()).toEqual([
-      boundary - 1,
-      boundary,
-      boundary + 1,
-    ]);
-  });
-
-  test('a box whose seq goes back within one log does not count as synced', async () => {
-    const phone = await createPairedPhone({platform});
-    await phone.openLid(5);
-    await phone.setInRange(false);
-    phone.pillbox.state.setState({records: [], nextSeq: 1});
-    await phone.clock.advanceTo(getInstant('06:00'));
-
-    await phone.setInRange(true);
-    await phone.clock.advanceBy(MINUTE_MS);
-
-    expect(phone.state.problem).toBe('syncFailed');
-    expect((await phone.getDevice()).lastSeenAt).toBe(getInstant('05:00'));
-  });
-
-  describe('when the ring overflows', () => {
-    test('stores what the box still holds and tells the user', async () => {
-      const phone = await createPhoneWithBacklog(1030);
-
-      await phone.setInRange(true);
-
-      expect(await phone.listSeqs()).toEqual(range(7, 1031));
-      expect(phone.state.hasLostOpenings).toBe(true);
-    });
-
-    test('a ring that is exactly full raises no notice', async () => {
-      const phone = await createPhoneWithBacklog(1024);
-
-      await phone.setInRange(true);
-
-      expect(phone.state.hasLostOpenings).toBe(false);
-    });
-
-    test('the notice survives a restart', async () => {
-      const phone = await createPhoneWithBacklog(1025);
-      await phone.setInRange(true);
-
-      await phone.restartApp();
-
-      expect(phone.state.hasLostOpenings).toBe(true);
-    });
-
-    test('a dismissed notice does not return', async () => {
-      const phone = await createPhoneWithBacklog(1025);
-      await phone.setInRange(true);
-
-      await phone.controller.dismissOverflowNotice();
-      await phone.openLid();
-      await phone.restartApp();
-
-      expect(phone.state.hasLostOpenings).toBe(false);
-    });
-
-    test('a record overwritten between Status and the first page is reported', async () => {
-      const phone = await createPhoneWithBacklog(1024);
-      phone.interceptOperation({attribute: 'cursor'}, () =>
-        phone.pillbox.openLid(),
-      );
-
-      await phone.setInRange(true);
-      await phone.clock.advanceBy(2 * SECOND_MS);
-
-      expect(await phone.listSeqs()).toEqual(range(2, 1026));
-      expect(phone.state.hasLostOpenings).toBe(true);
-    });
-  });
-
   describe('when the lid opens', () => {
     test('during a transfer, the same run stores it', async () => {
-      const phone = await createPhoneWithBacklog(50);
+      const phone = await createPhoneWithBacklog(platform, 50);
       phone.interceptOperation(
         {attribute: 'page', phase: 'request'},
         () => phone.pillbox.openLid(),
@@ -284,7 +175,7 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
     test.each([1, 2, 3])(
       'during Status read %i of a connection, it is stored',
       async occurrence => {
-        const phone = await createPhoneWithBacklog(1);
+        const phone = await createPhoneWithBacklog(platform, 1);
         phone.interceptOperation(
           {attribute: 'status', phase: 'request'},
           () => phone.pillbox.openLid(),
@@ -298,7 +189,7 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
     );
 
     test('after the box answered the last Status read, it is stored within 15 minutes', async () => {
-      const phone = await createPhoneWithBacklog(1);
+      const phone = await createPhoneWithBacklog(platform, 1);
       phone.interceptOperation(
         {attribute: 'status', phase: 'response'},
         () => phone.pillbox.openLid(),

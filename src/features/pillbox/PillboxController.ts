@@ -194,10 +194,11 @@ export class PillboxController {
 
   private readonly handleLifecycleChange = (isForeground: boolean): void => {
     this.scheduleConnectionCheck();
-    if (isForeground) {
-      void this.sync();
-    } else {
+    if (!isForeground) {
       this.machine.prepareForBackground();
+    } else if (this.state.getState().problem !== 'bondLost') {
+      // Closing a pairing prompt returns to the foreground, and a retry would raise the prompt again.
+      void this.sync();
     }
   };
 

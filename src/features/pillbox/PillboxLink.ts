@@ -21,7 +21,8 @@ export type PillboxErrorCode =
   | 'operationFailed'
   | 'invalidData'
   | 'unsupportedVersion'
-  | 'serialMismatch';
+  | 'serialMismatch'
+  | 'invalidPhoneClock';
 
 export class PillboxError extends Error {
   override readonly name = 'PillboxError';

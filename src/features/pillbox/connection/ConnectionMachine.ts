@@ -103,7 +103,7 @@ export class ConnectionMachine {
       return await this.linkMutex.runExclusive(operation);
     } finally {
       this.suspensionCount--;
-      this.startAttempt('direct');
+      this.retryConnection();
     }
   }
 
@@ -115,7 +115,7 @@ export class ConnectionMachine {
   private restartConnection(): void {
     this.failureCount = 0;
     this.state.setState({problem: null});
-    this.startAttempt('direct');
+    this.retryConnection();
   }
 
   private ensureAttempt(): void {
