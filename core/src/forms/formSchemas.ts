@@ -36,8 +36,13 @@ export const inviteCodeField = codeText.refine(
   createIssue('invalidInviteCode'),
 );
 
-export const markReasonField = noteField.min(1);
-export const skipNoteField = allowBlank(noteField);
+/** Rule 13: a manual mark requires a reason, and a skip takes an optional note. */
+export const markFormSchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('taken'), note: noteField.min(1)}),
+  z.object({kind: z.literal('skipped'), note: allowBlank(noteField)}),
+]);
+
+export type Mark = z.output<typeof markFormSchema>;
 
 export const medicationFormSchema = z
   .object({

@@ -4,15 +4,13 @@ import {
   getUtcMidnight,
   type DoseAction,
   type DoseSlot,
+  type Mark,
 } from '@lidwell/core';
 
 import {CommandRefusedError} from '../storage/CommandRefusedError';
 import {listFactsBetween} from '../storage/recordRepository';
 import {findSlot} from '../storage/slotRepository';
 import type {StoreTransaction} from '../storage/StoreTransaction';
-
-export type Mark =
-  {kind: 'taken'; note: string} | {kind: 'skipped'; note: string | null};
 
 const getSlot = async (
   {sql, ownerId}: StoreTransaction,

@@ -5,6 +5,7 @@ import {createInstance} from 'i18next';
 import auth from './en/auth.json';
 import caregivers from './en/caregivers.json';
 import common from './en/common.json';
+import csv from './en/csv.json';
 import doses from './en/doses.json';
 import history from './en/history.json';
 import medications from './en/medications.json';
@@ -18,6 +19,7 @@ const en = {
   auth,
   caregivers,
   common,
+  csv,
   doses,
   history,
   medications,

@@ -1,18 +1,17 @@
 import type {DoseSlot} from '@lidwell/core';
 
 import type {AccountStore} from '../storage/AccountStore';
+import {CommandRefusedError} from '../storage/CommandRefusedError';
 import {listPendingSlots} from '../storage/slotRepository';
 import type {StoreTransaction} from '../storage/StoreTransaction';
 import {
-  listDroppedDueSlots,
+  deleteMedication,
   restoreMedication,
   saveMedication,
   type MedicationEdit,
 } from './medicationCommands';
 
 const PREVIEW_SLOT_COUNT = 3;
-
-export type SavePreview = {droppedDueSlots: DoseSlot[]; nextSlots: DoseSlot[]};
 
 const listNextSlots = async (
   {sql, ownerId, now}: StoreTransaction,
@@ -22,18 +21,13 @@ const listNextSlots = async (
     .filter(slot => slot.medicationId === medicationId)
     .slice(0, PREVIEW_SLOT_COUNT);
 
-/** `nextSlots` assumes that the dropped due slots are skipped, which is the editor's default. */
 export const previewSave = (
   store: AccountStore,
-  edit: MedicationEdit,
-): Promise<SavePreview> =>
+  edit: MedicationEdit & {skipDroppedSlots: boolean},
+): Promise<DoseSlot[]> =>
   store.dryRun(async transaction => {
-    const droppedDueSlots = await listDroppedDueSlots(transaction, edit);
-    await saveMedication(transaction, {...edit, skipDroppedSlots: true});
-    return {
-      droppedDueSlots,
-      nextSlots: await listNextSlots(transaction, edit.medicationId),
-    };
+    await saveMedication(transaction, edit);
+    return listNextSlots(transaction, edit.medicationId);
   });
 
 export const previewRestore = (
@@ -44,3 +38,23 @@ export const previewRestore = (
     await restoreMedication(transaction, medicationId);
     return listNextSlots(transaction, medicationId);
   });
+
+export const canDeleteMedication = async (
+  store: AccountStore,
+  medicationId: string,
+): Promise<boolean> => {
+  try {
+    await store.dryRun(transaction =>
+      deleteMedication(transaction, medicationId),
+    );
+    return true;
+  } catch (error) {
+    if (
+      error instanceof CommandRefusedError &&
+      error.reason === 'medicationHasHistory'
+    ) {
+      return false;
+    }
+    throw error;
+  }
+};

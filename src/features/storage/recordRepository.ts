@@ -107,3 +107,15 @@ export const deleteOwnerData = async (
     await sql.execute(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
   }
 };
+
+/** Returns the earliest instant of a schedule or an opening, or null if there is neither. */
+export const findHistoryStart = async (
+  sql: SqlExecutor,
+  ownerId: string,
+): Promise<Instant | null> => {
+  const [row] = await sql.execute<{instant: Instant | null}>(
+    "SELECT min(index_instant) AS instant FROM records WHERE owner_id = ? AND type IN ('schedule', 'lidEvent')",
+    [ownerId],
+  );
+  return row?.instant ?? null;
+};

@@ -8,6 +8,7 @@ import {coalesceRuns} from '../../shared/coalesceRuns';
 import type {Unsubscribe} from '../../shared/unsubscribe';
 import type {ApiClient} from '../api/client';
 import type {AccountStore} from '../storage/AccountStore';
+import {requeueRejectedEntries} from '../storage/outboxRepository';
 import {pullPages} from './pullPages';
 import {pushOutbox} from './pushOutbox';
 
@@ -70,6 +71,11 @@ export class ServerSync {
     this.abortController?.abort();
     this.abortController = null;
     // Queues behind the aborted run, so this waits for it to end.
+    await this.sync();
+  }
+
+  async retryRejectedChanges(): Promise<void> {
+    await this.dependencies.store.write(({sql}) => requeueRejectedEntries(sql));
     await this.sync();
   }
 

@@ -63,7 +63,7 @@ const mergeRecordGroup = async (
 };
 
 /** Erases each patient that the account no longer follows, and drops each stored link that is not in `activeLinks`. */
-export const removeEndedLinks = async (
+const removeEndedLinks = async (
   {sql, ownerId}: StoreTransaction,
   activeLinks: readonly CaregiverLink[],
 ): Promise<void> => {

@@ -35,6 +35,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Signal from 'lucide-react-native/icons/signal';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -87,6 +88,7 @@ const ICONS = {
   pill: Pill,
   plus: Plus,
   refreshCw: RefreshCw,
+  settings: Settings,
   share: Share,
   signal: Signal,
   skipForward: SkipForward,

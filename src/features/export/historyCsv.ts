@@ -1,0 +1,160 @@
+import {
+  addDays,
+  getLocalDate,
+  getSlotStatus,
+  getWallTime,
+  SLOT_REACH_DAYS,
+  toEpochDay,
+  type DateRange,
+  type Instant,
+  type LidEvent,
+  type LocalDate,
+} from '@lidwell/core';
+import {range as createRange} from 'es-toolkit';
+import Papa from 'papaparse';
+
+import {loadDoseLog, type Dose, type DoseLog} from '../doses/doseQueries';
+import {i18n} from '../localisation/i18n';
+import {getSettings} from '../settings/settingsQueries';
+import type {AccountStore} from '../storage/AccountStore';
+import {findHistoryStart} from '../storage/recordRepository';
+import type {SharedFile} from '../../app/services';
+
+const COLUMNS = [
+  'date',
+  'time',
+  'timezone',
+  'medication',
+  'strength',
+  'amount',
+  'unit',
+  'compartment',
+  'status',
+  'openedAt',
+  'markedAt',
+  'note',
+] as const;
+const DAYS_PER_BATCH = 60;
+const LINE_BREAK = '\r\n';
+// Excel reads a file without a byte order mark in the system's legacy encoding.
+const BYTE_ORDER_MARK = '\uFEFF';
+// Papa's default pattern misses a formula that spans lines.
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+type CsvRow = Partial<
+  Record<(typeof COLUMNS)[number], string | number | null>
+> & {instant: Instant};
+
+const formatLocalDateTime = (
+  instant: Instant | null,
+  timezone: string,
+): string | null =>
+  instant === null
+    ? null
+    : `${getLocalDate(instant, timezone)} ${getWallTime(instant, timezone)}`;
+
+const createDoseRow = (dose: Dose, status: string): CsvRow => ({
+  instant: dose.scheduledAt,
+  date: dose.date,
+  time: getWallTime(dose.scheduledAt, dose.timezone),
+  timezone: dose.timezone,
+  medication: dose.name,
+  strength: dose.strength,
+  amount: dose.doseAmount,
+  unit: dose.doseUnit,
+  compartment: dose.compartment,
+  status,
+  openedAt: formatLocalDateTime(dose.openedAt, dose.timezone),
+  markedAt: formatLocalDateTime(dose.markedAt, dose.timezone),
+  note: dose.note,
+});
+
+const createOpeningRow = (
+  opening: LidEvent,
+  timezone: string,
+  status: string,
+): CsvRow => ({
+  instant: opening.openedAt,
+  date: getLocalDate(opening.openedAt, timezone),
+  time: opening.timeUnknown ? null : getWallTime(opening.openedAt, timezone),
+  timezone,
+  compartment: opening.compartment,
+  status,
+  openedAt: opening.timeUnknown
+    ? null
+    : formatLocalDateTime(opening.openedAt, timezone),
+});
+
+const createRows = (log: DoseLog, timezone: string, now: Instant): CsvRow[] => {
+  const statusLabels = i18n.t('doses:status', {returnObjects: true});
+  const openingLabels = i18n.t('doses:opening', {returnObjects: true});
+  return [
+    ...log.doses.map(dose =>
+      createDoseRow(dose, statusLabels[getSlotStatus(dose, now)]),
+    ),
+    ...log.unscheduledOpenings.map(opening =>
+      createOpeningRow(
+        opening,
+        timezone,
+        opening.timeUnknown
+          ? openingLabels.timeUnknown
+          : openingLabels.unscheduled,
+      ),
+    ),
+  ].sort((first, second) => first.instant - second.instant);
+};
+
+const splitIntoBatches = (
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): DateRange[] => {
+  const dayCount = toEpochDay(lastDate) - toEpochDay(firstDate) + 1;
+  return createRange(0, dayCount, DAYS_PER_BATCH).map(offset => ({
+    fromDate: addDays(firstDate, offset),
+    toDate: addDays(firstDate, Math.min(offset + DAYS_PER_BATCH, dayCount) - 1),
+  }));
+};
+
+/** Exports every slot through today and every unscheduled opening. Reading in batches keeps the store responsive. */
+export const createHistoryCsv = async (
+  store: AccountStore,
+  onProgress: (fraction: number) => void,
+): Promise<SharedFile> => {
+  const {ownerId} = store;
+  const now = store.clock.now();
+  const {timezone} = await store.read(sql => getSettings(sql, ownerId));
+  const historyStart =
+    (await store.read(sql => findHistoryStart(sql, ownerId))) ?? now;
+  const today = getLocalDate(now, timezone);
+  const batches = splitIntoBatches(
+    addDays(getLocalDate(historyStart, timezone), -SLOT_REACH_DAYS),
+    today,
+  );
+
+  const blocks = [
+    Papa.unparse([COLUMNS.map(column => i18n.t(`csv:columns.${column}`))]),
+  ];
+  for (const [index, range] of batches.entries()) {
+    const rows = createRows(
+      await store.read(sql => loadDoseLog(sql, ownerId, range, timezone)),
+      timezone,
+      now,
+    );
+    if (rows.length > 0) {
+      blocks.push(
+        Papa.unparse(rows, {
+          columns: [...COLUMNS],
+          header: false,
+          newline: LINE_BREAK,
+          escapeFormulae: FORMULA_PATTERN,
+        }),
+      );
+    }
+    onProgress((index + 1) / batches.length);
+  }
+  return {
+    name: i18n.t('csv:fileName', {date: today}),
+    mimeType: 'text/csv',
+    content: BYTE_ORDER_MARK + blocks.join(LINE_BREAK),
+  };
+};

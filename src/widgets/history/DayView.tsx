@@ -1,0 +1,34 @@
+import {calculateAdherence, countStatuses, type LocalDate} from '@lidwell/core';
+import {useTranslation} from 'react-i18next';
+
+import {useDayLogQuery} from '../../features/doses/doseHooks';
+import {formatPercentage} from '../../features/localisation/formatters';
+import {usePatient} from '../../features/patient/patientContext';
+import {Notice} from '../../shared/ui/Notice';
+import {DayDoses} from '../doses/DayDoses';
+import {OpeningsCard} from '../doses/OpeningsCard';
+import {QueryContent} from '../feedback/QueryContent';
+
+export const DayView = ({date}: {date: LocalDate}) => {
+  const {t} = useTranslation();
+  const {now} = usePatient();
+  const logQuery = useDayLogQuery(date);
+  return (
+    <QueryContent query={logQuery}>
+      {({doses, unscheduledOpenings}) => (
+        <>
+          <Notice
+            icon="chartColumn"
+            message={t('history:dayAdherence', {
+              percentage: formatPercentage(
+                calculateAdherence(countStatuses(doses, now)),
+              ),
+            })}
+          />
+          <DayDoses date={date} doses={doses} />
+          <OpeningsCard openings={unscheduledOpenings} />
+        </>
+      )}
+    </QueryContent>
+  );
+};

@@ -1,0 +1,80 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {TabParamList} from '../../features/navigation/routes';
+import {AppText} from '../../shared/ui/AppText';
+import {Icon, type IconName} from '../../shared/ui/Icon';
+import {radii, spacing} from '../../shared/ui/theme';
+import {createThemedStyles, useColors} from '../../shared/ui/themeHooks';
+import {Touchable} from '../../shared/ui/Touchable';
+
+const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+  Today: 'calendarCheck',
+  Medications: 'pill',
+  History: 'chartColumn',
+  Following: 'heartHandshake',
+  Settings: 'settings',
+};
+
+// Five labels fit the narrowest phone up to this scale. On iOS, a long press shows a label in large type.
+const MAX_LABEL_SCALE = 1.1;
+
+export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParamList;
+        const label = t(`common:tabs.${name}`);
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'muted';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}>
+            <View
+              style={[
+                styles.indicator,
+                isSelected && styles.selectedIndicator,
+              ]}>
+              <Icon name={TAB_ICONS[name]} color={colors[color]} />
+            </View>
+            <AppText
+              variant="small"
+              color={color}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderTopWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.card,
+  },
+  tab: {flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm},
+  indicator: {
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+  selectedIndicator: {backgroundColor: colors.tones.info.fill},
+}));
