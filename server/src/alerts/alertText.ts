@@ -18,7 +18,7 @@ const formatDay = (instant: Instant, timezone: string) =>
 /** Adds the day only if it is not the dose's day. */
 const formatEventTime = (
   instant: Instant,
-  {scheduledAt, timezone}: Dose,
+  {scheduledAt, timezone}: Pick<Dose, 'scheduledAt' | 'timezone'>,
 ): string => {
   const time = formatTime(instant, timezone);
   const day = formatDay(instant, timezone);
@@ -80,7 +80,7 @@ const describeResolution = (
   subject: string,
 ): string => {
   if (slot.mark === null && slot.openedAt !== null) {
-    return `The pillbox was opened at ${formatEventTime(slot.openedAt, dose)} for ${subject}.`;
+    return `The pillbox was opened at ${formatEventTime(slot.openedAt, slot)} for ${subject}.`;
   }
   return slot.mark === 'skipped'
     ? `${formatName(dose)} skipped ${subject}.`
