@@ -2,6 +2,7 @@ import {
   addDays,
   getLocalDate,
   getSlotStatus,
+  getTimingAt,
   getWallTime,
   SLOT_REACH_DAYS,
   toEpochDay,
@@ -17,7 +18,7 @@ import {loadDoseLog, type Dose, type DoseLog} from '../doses/doseQueries';
 import {i18n} from '../localisation/i18n';
 import {getSettings} from '../settings/settingsQueries';
 import type {AccountStore} from '../storage/AccountStore';
-import {findHistoryStart} from '../storage/recordRepository';
+import {findHistoryStart, listRecords} from '../storage/recordRepository';
 import type {SharedFile} from '../../app/services';
 
 const COLUMNS = [
@@ -85,7 +86,11 @@ const createOpeningRow = (
     : formatLocalDateTime(opening.openedAt, timezone),
 });
 
-const createRows = (log: DoseLog, timezone: string, now: Instant): CsvRow[] => {
+const createRows = (
+  log: DoseLog,
+  getTimezoneAt: (instant: Instant) => string,
+  now: Instant,
+): CsvRow[] => {
   const statusLabels = i18n.t('doses:status', {returnObjects: true});
   const openingLabels = i18n.t('doses:opening', {returnObjects: true});
   return [
@@ -95,7 +100,7 @@ const createRows = (log: DoseLog, timezone: string, now: Instant): CsvRow[] => {
     ...log.unscheduledOpenings.map(opening =>
       createOpeningRow(
         opening,
-        timezone,
+        getTimezoneAt(opening.openedAt),
         opening.timeUnknown
           ? openingLabels.timeUnknown
           : openingLabels.unscheduled,
@@ -123,6 +128,11 @@ export const createHistoryCsv = async (
   const {ownerId} = store;
   const now = store.clock.now();
   const {timezone} = await store.read(sql => getSettings(sql, ownerId));
+  const timingChanges = await store.read(sql =>
+    listRecords(sql, ownerId, 'timingChange'),
+  );
+  const getTimezoneAt = (instant: Instant) =>
+    getTimingAt(timingChanges, instant)?.timezone ?? timezone;
   const historyStart =
     (await store.read(sql => findHistoryStart(sql, ownerId))) ?? now;
   const today = getLocalDate(now, timezone);
@@ -137,7 +147,7 @@ export const createHistoryCsv = async (
   for (const [index, range] of batches.entries()) {
     const rows = createRows(
       await store.read(sql => loadDoseLog(sql, ownerId, range, timezone)),
-      timezone,
+      getTimezoneAt,
       now,
     );
     if (rows.length > 0) {
