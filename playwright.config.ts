@@ -3,10 +3,14 @@ import {defineConfig} from '@playwright/test';
 import {getLaunchOptions} from './test/browser/support/chromium';
 import {TEST_TIMEZONE} from './test/browser/support/testTime';
 
+// Workers inherit this value, so that runs side by side do not delete each other's output.
+process.env.LIDWELL_TEST_RUN ??= String(process.pid);
+
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '**/*.spec.ts',
   globalSetup: './test/browser/support/globalSetup.ts',
+  outputDir: `test-results/${process.env.LIDWELL_TEST_RUN}`,
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

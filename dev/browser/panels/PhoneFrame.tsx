@@ -3,6 +3,7 @@ import {useStore} from 'zustand';
 
 import {PHONE_TITLES, type PhoneId} from '../bench/Bench';
 import type {BenchPhone} from '../phone/BenchPhone';
+import {Disclosure} from './controls';
 import {DisplayedNotifications} from './notificationLists';
 import {useFormattedTime} from './useFormattedTime';
 
@@ -12,6 +13,21 @@ const usePhoneTime = ({clock, system}: BenchPhone): string => {
     clock,
     uses24HourClock ? 'HH:mm' : 'h:mm A',
     timezone,
+  );
+};
+
+/** Closes when `count` changes, so that pressing a notification uncovers the app. */
+const NotificationShade = ({phone}: {phone: BenchPhone}) => {
+  const count = useStore(
+    phone.notificationCenter.state,
+    state => state.displayed.length,
+  );
+  return count === 0 ? null : (
+    <Disclosure
+      key={count}
+      title={count === 1 ? '1 notification' : `${count} notifications`}>
+      <DisplayedNotifications phone={phone} />
+    </Disclosure>
   );
 };
 
@@ -27,6 +43,7 @@ const StatusBar = ({phone}: {phone: BenchPhone}) => {
   return (
     <div className="status-bar" style={{width: screenWidth}}>
       <span>{usePhoneTime(phone)}</span>
+      <NotificationShade phone={phone} />
       <span>{problems.join(' · ') || PHONE_TITLES[phone.id]}</span>
     </div>
   );

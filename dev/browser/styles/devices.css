@@ -12,24 +12,59 @@
 }
 
 .status-bar {
+  position: relative;
+  z-index: 1;
   display: flex;
-  justify-content: space-between;
+  gap: 10px;
   width: 390px;
+  max-width: 100%;
   padding: 0 18px 7px;
   font-size: 12px;
   font-weight: 500;
   font-variant-numeric: tabular-nums;
 
-  :not(:first-child) {
+  > span {
+    white-space: nowrap;
+  }
+
+  > span:last-child {
+    margin-left: auto;
+    overflow: hidden;
     color: #b4bac6;
+    text-overflow: ellipsis;
+  }
+
+  details {
+    flex: none;
+    padding: 0;
+    border: 0;
+  }
+
+  details summary {
+    margin: 0;
+    padding: 0 8px;
+    color: var(--text);
+    background: #ffd666;
+    border-radius: 9px;
+  }
+
+  .list {
+    position: absolute;
+    inset: 100% 0 auto;
+    max-height: 400px;
+    padding: 4px 4px 12px;
+    font-size: 14px;
+    font-weight: 400;
+    color: var(--text);
+    background: var(--text);
+    border-radius: 0 0 16px 16px;
   }
 }
 
 .screen {
   position: relative;
   overflow: clip;
-  background: var(--card);
-  border-radius: 24px;
+  border-radius: 0 0 24px 24px;
 
   iframe {
     position: absolute;
