@@ -188,6 +188,21 @@ describe.each(PLATFORMS)('the sync routine on %s', platform => {
       },
     );
 
+    test('twice around the Status read after the last page, the same run stores both', async () => {
+      const phone = await createPhoneWithBacklog(platform, 1);
+      for (const phase of ['request', 'response'] as const) {
+        phone.interceptOperation(
+          {attribute: 'status', phase},
+          () => phone.pillbox.openLid(),
+          3,
+        );
+      }
+
+      await phone.setInRange(true);
+
+      expect(await phone.listSeqs()).toEqual([1, 2, 3]);
+    });
+
     test('after the box answered the last Status read, it is stored within 15 minutes', async () => {
       const phone = await createPhoneWithBacklog(platform, 1);
       phone.interceptOperation(
