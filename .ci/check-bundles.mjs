@@ -37,6 +37,7 @@ const buildBundle = ({entryFile, platform, isDev, bundlePath}) =>
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${path.dirname(bundlePath)}`,
     ...process.argv.slice(2),
   ]);
 
@@ -90,13 +91,14 @@ try {
   const bundlePath = path.join(outputDirectory, 'main.jsbundle');
   for (const platform of PLATFORMS) {
     checkBundle({entryFile: 'index.js', platform, isDev: false, bundlePath});
-    checkBundle({
-      entryFile: 'dev/native/index.js',
-      platform,
-      isDev: true,
-      bundlePath,
-    });
   }
+  // One platform is enough: the dev entry adds no platform-specific file.
+  checkBundle({
+    entryFile: 'dev/native/index.js',
+    platform: 'android',
+    isDev: true,
+    bundlePath,
+  });
 } finally {
   rmSync(outputDirectory, {recursive: true});
 }
