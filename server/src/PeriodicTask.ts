@@ -15,7 +15,7 @@ export class PeriodicTask {
   private readonly options: PeriodicTaskOptions;
   private readonly abortController = new AbortController();
   private lastRun: Promise<void> = Promise.resolve();
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(options: PeriodicTaskOptions) {
     this.options = options;

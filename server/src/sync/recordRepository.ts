@@ -14,6 +14,9 @@ import {AccountEntity, type Account} from '../database/entities/Account';
 import type {StoredRecord} from '../database/entities/StoredRecord';
 import {serializeRows} from '../database/serializeRows';
 
+const decodeChanges = (rows: readonly WireChange[]): Change[] =>
+  rows.map(row => changeSchema.parse(row));
+
 const selectChanges = async (
   manager: EntityManager,
   condition: string,
@@ -23,7 +26,7 @@ const selectChanges = async (
     `SELECT type, body AS record FROM records WHERE ${condition}`,
     parameters,
   );
-  return rows.map(row => changeSchema.parse(row));
+  return decodeChanges(rows);
 };
 
 export const listRecords = async <Type extends RecordType>(
@@ -54,19 +57,24 @@ export const listFactsSince = async <Type extends 'lidEvent' | 'doseAction'>(
 };
 
 /** Lists the stored records that have the type and id of one of `changes`. */
-export const listStoredChanges = (
+export const listStoredChanges = async (
   manager: EntityManager,
   ownerId: string,
   changes: readonly Change[],
 ): Promise<Change[]> =>
-  selectChanges(
-    manager,
-    'owner_id = $1 AND (type, id) IN (SELECT * FROM unnest($2::text[], $3::uuid[]))',
-    [
-      ownerId,
-      changes.map(({type}) => type),
-      changes.map(({record}) => record.id),
-    ],
+  decodeChanges(
+    // LIMIT forces one key lookup per change. As a plain join, it can be planned as a scan of the owner's history.
+    await manager.query(
+      `SELECT stored.* FROM unnest($2::text[], $3::uuid[]) AS pushed (type, id), LATERAL (
+         SELECT type, body AS record FROM records
+         WHERE owner_id = $1 AND type = pushed.type AND id = pushed.id LIMIT 1
+       ) stored`,
+      [
+        ownerId,
+        changes.map(({type}) => type),
+        changes.map(({record}) => record.id),
+      ],
+    ),
   );
 
 export const listChangesAfterVersion = (
