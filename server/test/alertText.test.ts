@@ -16,7 +16,6 @@ import {linkCaregiver, signIn} from './support/users';
 
 let patient;
 let caregiver;
-let link;
 let server: TestServer;
 
 beforeAll(async () => {
@@ -25,7 +24,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 beforeEach(async () => {
   server.setTime(START_TIME);
-  ({patient, caregiver, link} = await createFollowedPatient(server));
+  ({patient, caregiver} = await createFollowedPatient(server));
 });
 afterEach(() => patient.api.fetchJson('DELETE', '/account'));
 
