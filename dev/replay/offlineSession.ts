@@ -4,7 +4,7 @@ import {v4 as uuidV4} from 'uuid';
 import {createApiClient} from '../../src/features/api/client';
 import {AccountSession} from '../../src/features/session/AccountSession';
 import {AccountStore} from '../../src/features/storage/AccountStore';
-import {pullStateValue} from '../../src/features/sync/pullState';
+import {updatePullState} from '../../src/features/sync/pullState';
 import type {VirtualPhone} from '../standIns/VirtualPhone';
 
 /** Stores what a first sign-in and its first pull would have, and returns the account's id. */
@@ -43,10 +43,7 @@ export const createLocalAccount = async (
         },
       },
     ]);
-    await pullStateValue.write(transaction.sql, {
-      ...(await pullStateValue.read(transaction.sql)),
-      isRestored: true,
-    });
+    await updatePullState(transaction.sql, {isRestored: true});
   });
   await store.close();
   return ownerId;

@@ -65,7 +65,7 @@ export class SqlJsDriver implements SqlDriver {
     this.databases.delete(name);
   }
 
-  /** Returns the database file. sql.js reopens the database to do so, which ends any open transaction. */
+  /** Returns the database file. Throws inside a write transaction. */
   exportFile(name: string): Uint8Array | undefined {
     return this.databases.get(name)?.export();
   }
@@ -73,14 +73,6 @@ export class SqlJsDriver implements SqlDriver {
   importFile(name: string, file: Uint8Array): void {
     this.databases.get(name)?.close();
     this.databases.set(name, new this.sqlJs.Database(file));
-  }
-
-  /** Invalidates every connection and discards uncommitted writes, as when the app's process ends. */
-  abortConnections(): void {
-    for (const name of this.connections.keys()) {
-      this.exportFile(name);
-    }
-    this.connections.clear();
   }
 
   /** Frees the WebAssembly memory of every database. */

@@ -3,9 +3,10 @@ import initSqlJs from 'sql.js';
 import type {Services} from '../../src/app/services';
 import {createBlePlxLink} from '../../src/features/pillbox/blePlx/createBlePlxLink';
 import {createNotifeeNotifications} from '../../src/features/reminders/notifeeNotifications';
-import type {CancelTimer, Clock} from '../../src/shared/clock';
+import type {Clock} from '../../src/shared/clock';
 import type {VirtualPillbox} from '../pillbox/VirtualPillbox';
 import {VirtualRadio} from '../pillbox/VirtualRadio';
+import {AppProcess} from './AppProcess';
 import {SqlJsDriver} from './SqlJsDriver';
 import {VirtualNotificationCenter} from './VirtualNotificationCenter';
 import {VirtualSystem} from './VirtualSystem';
@@ -27,7 +28,7 @@ export class VirtualPhone {
 
   private readonly clock: Clock;
   private readonly keyValues = new Map<string, string>();
-  private process = {isAlive: true};
+  private appProcess: AppProcess | null = null;
 
   private constructor(
     {clock, timezone, pillboxes = [], phoneId = 'phone-1'}: PhoneOptions,
@@ -49,15 +50,11 @@ export class VirtualPhone {
 
   /** Creates the services of a new app process. */
   createServices(serverUrl = ''): Services {
-    const process = {isAlive: true};
-    this.process = process;
-    const clock: Clock = {
-      now: () => this.clock.now(),
-      startTimer: (callback, delayMs): CancelTimer =>
-        this.clock.startTimer(() => process.isAlive && callback(), delayMs),
-    };
+    const appProcess = new AppProcess();
+    this.appProcess = appProcess;
+    const clock = appProcess.wrapClock(this.clock);
     const logError = (operation: string, error: unknown) => {
-      if (process.isAlive) {
+      if (appProcess.isRunning) {
         this.loggedErrors.push({operation, error});
       }
     };
@@ -67,10 +64,10 @@ export class VirtualPhone {
       clock,
       logError,
       permissions,
-      lifecycle,
+      lifecycle: appProcess.wrapLifecycle(lifecycle),
       connectivity,
       locale,
-      sqlDriver: this.sqlDriver,
+      sqlDriver: appProcess.wrapDriver(this.sqlDriver),
       pillboxLink: createBlePlxLink({
         createManager: this.radio.createManager,
         clock,
@@ -92,8 +89,7 @@ export class VirtualPhone {
 
   /** Ends the app's process without letting it clean up. */
   terminateApp(): void {
-    this.process.isAlive = false;
-    this.sqlDriver.abortConnections();
+    this.appProcess?.terminate();
     this.radio.terminateApp();
   }
 }

@@ -28,7 +28,10 @@ import {
   replaceRecords,
 } from '../../src/features/storage/recordRepository';
 import {findSlot} from '../../src/features/storage/slotRepository';
-import {AppProcess, type StatementListener} from './AppProcess';
+import {
+  AppProcess,
+  type StatementListener,
+} from '../../dev/standIns/AppProcess';
 
 export const DISK_FULL_ERROR = new Error('database or disk is full');
 

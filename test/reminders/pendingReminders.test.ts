@@ -138,3 +138,14 @@ test('sign-out during a run leaves no notification and no timer', async () => {
   });
   expect(fixture.clock.pendingTimerCount).toBe(0);
 });
+
+test('a course that starts beyond the horizon gets the notice the day before', async () => {
+  await fixture.saveMedication({startDate: '2027-01-31'});
+
+  expect(fixture.getPending()).toMatchObject([
+    {
+      at: getInstant('12:00', 30),
+      title: expect.stringMatching(/^Open Lidwell/),
+    },
+  ]);
+});

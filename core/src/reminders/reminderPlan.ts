@@ -4,7 +4,7 @@ import {MINUTE_MS} from '../time/durations';
 import type {Instant} from '../time/localDate';
 
 const MAX_REPEATS = 6;
-const MAX_PENDING_NOTIFICATIONS = 50;
+export const MAX_PENDING_NOTIFICATIONS = 50;
 const SOONEST_REMINDER_COUNT = 21;
 
 /** One notification, for every slot that is reminded at `at`. */

@@ -1,6 +1,8 @@
 import {
+  addDays,
   HOUR_MS,
   planReminders,
+  resolveWallTime,
   type DoseSlot,
   type Instant,
 } from '@lidwell/core';
@@ -78,6 +80,15 @@ const buildOpenAppNotification = (at: Instant): ReminderNotification => ({
   slotIds: [],
 });
 
+/** A course that starts beyond the horizon has no reminders yet, so the notice comes at noon the day before. */
+const getCourseNoticeInstant = ({
+  nextStartDate,
+  settings,
+}: ReminderInputs): Instant | null =>
+  nextStartDate === null
+    ? null
+    : resolveWallTime(addDays(nextStartDate, -1), '12:00', settings.timezone);
+
 /** Rule 17: the future notifications that the system should hold, soonest first. */
 export const planNotifications = (
   inputs: ReminderInputs,
@@ -91,8 +102,9 @@ export const planNotifications = (
   const notifications = doseReminders
     .slice(0, maxCount - 1)
     .map(({at, slots}) => buildDoseNotification(at, slots, inputs));
-  if (openAppNoticeAt !== null) {
-    notifications.push(buildOpenAppNotification(openAppNoticeAt));
+  const noticeAt = openAppNoticeAt ?? getCourseNoticeInstant(inputs);
+  if (noticeAt !== null && noticeAt > inputs.now) {
+    notifications.push(buildOpenAppNotification(noticeAt));
   }
   return notifications;
 };

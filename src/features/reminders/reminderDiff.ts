@@ -1,4 +1,8 @@
-import {MINUTE_MS, type Instant} from '@lidwell/core';
+import {
+  MAX_PENDING_NOTIFICATIONS,
+  MINUTE_MS,
+  type Instant,
+} from '@lidwell/core';
 import {isEqual, partition} from 'es-toolkit';
 
 import type {ReminderNotification} from './Notifications';
@@ -7,8 +11,6 @@ import type {ReminderInputs} from './reminderInputs';
 
 /** How long the system may take to display a reminder before the app displays it itself. */
 const DELIVERY_TIMEOUT_MS = MINUTE_MS;
-/** Rule 17's cap. An overdue reminder counts against it until it is delivered. */
-const MAX_PENDING_COUNT = 50;
 
 export type SystemNotifications = {
   pending: readonly ReminderNotification[];
@@ -92,9 +94,10 @@ export const diffReminders = (
       now < reminder.at + DELIVERY_TIMEOUT_MS &&
       includesEqual(pending, reminder),
   );
+  // An overdue reminder counts against the cap until it is delivered.
   const planned = planNotifications(
     inputs,
-    MAX_PENDING_COUNT - awaitingDelivery.length,
+    MAX_PENDING_NOTIFICATIONS - awaitingDelivery.length,
   );
   const currentSlotIds = new Set(current.flatMap(({slotIds}) => slotIds));
 

@@ -16,7 +16,7 @@ import {getSettings} from '../settings/settingsQueries';
 import type {AccountStore} from '../storage/AccountStore';
 import {defineLocalValue} from '../storage/localValues';
 import {refreshAllSlots} from '../storage/slotRefresh';
-import {pullStateValue} from '../sync/pullState';
+import {pullStateValue, updatePullState} from '../sync/pullState';
 import {ServerSync} from '../sync/ServerSync';
 
 export const isOnboardedValue = defineLocalValue('isOnboarded', false);
@@ -77,13 +77,10 @@ export class AccountSession {
   async end(): Promise<void> {
     await this.stopBackgroundWork();
     try {
-      await this.reminders.cancelAll();
-      await this.store.write(async ({sql}) =>
-        pullStateValue.write(sql, {
-          ...(await pullStateValue.read(sql)),
-          isRestored: false,
-        }),
-      );
+      await Promise.all([
+        this.reminders.cancelAll(),
+        this.store.write(({sql}) => updatePullState(sql, {isRestored: false})),
+      ]);
     } finally {
       await this.store.close();
     }

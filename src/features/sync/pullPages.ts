@@ -22,7 +22,7 @@ import {
 } from '../storage/slotRefresh';
 import type {SqlExecutor} from '../storage/sql';
 import type {StoreTransaction} from '../storage/StoreTransaction';
-import {pullStateValue} from './pullState';
+import {pullStateValue, updatePullState} from './pullState';
 
 /** Merges pulled records of one owner and type. A newer local version stays, and is still in the outbox. */
 const mergeRecordGroup = async (
@@ -97,10 +97,7 @@ const applyPage = async (
   await removeEndedLinks(transaction, links);
   if (page.more) {
     // Replaying half a history would show false misses, so slots and new links wait for the last page.
-    await pullStateValue.write(sql, {
-      ...(await pullStateValue.read(sql)),
-      cursor,
-    });
+    await updatePullState(sql, {cursor});
   } else {
     await refreshAllSlots(sql, now);
     await pullStateValue.write(sql, {

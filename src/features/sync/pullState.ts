@@ -1,6 +1,7 @@
 import {MINUTE_MS, type CaregiverLink, type Instant} from '@lidwell/core';
 
 import {defineLocalValue} from '../storage/localValues';
+import type {SqlExecutor} from '../storage/sql';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
@@ -22,6 +23,12 @@ export const pullStateValue = defineLocalValue<PullState>('pullState', {
   lastPulledAt: null,
   serverClockOffsetMs: 0,
 });
+
+export const updatePullState = async (
+  sql: SqlExecutor,
+  update: Partial<PullState>,
+): Promise<void> =>
+  pullStateValue.write(sql, {...(await pullStateValue.read(sql)), ...update});
 
 export const isPhoneClockWrong = ({serverClockOffsetMs}: PullState): boolean =>
   Math.abs(serverClockOffsetMs) > MAX_CLOCK_SKEW_MS;

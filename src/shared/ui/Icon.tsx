@@ -2,7 +2,6 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
-import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
@@ -24,6 +23,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ClockCheck from 'lucide-react-native/icons/clock-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Globe from 'lucide-react-native/icons/globe';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Info from 'lucide-react-native/icons/info';
@@ -39,6 +39,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Signal from 'lucide-react-native/icons/signal';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Tablets from 'lucide-react-native/icons/tablets';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -55,7 +56,6 @@ const ICONS = {
   archiveRestore: ArchiveRestore,
   batteryLow: BatteryLow,
   batteryMedium: BatteryMedium,
-  batteryFull: BatteryFull,
   bell: Bell,
   bellOff: BellOff,
   bluetooth: Bluetooth,
@@ -77,6 +77,7 @@ const ICONS = {
   clockCheck: ClockCheck,
   cloudOff: CloudOff,
   copy: Copy,
+  droplet: Droplet,
   globe: Globe,
   heartHandshake: HeartHandshake,
   info: Info,
@@ -92,6 +93,7 @@ const ICONS = {
   share: Share,
   signal: Signal,
   skipForward: SkipForward,
+  tablets: Tablets,
   trash: Trash,
   triangleAlert: TriangleAlert,
   undo: Undo2,

@@ -10,7 +10,7 @@ const PAGE_SIZE = 30;
 type PagedListProps<Item> = {
   items: readonly Item[];
   initialCount: number;
-  renderItem: (item: Item) => ReactNode;
+  renderItem: (item: Item, index: number) => ReactNode;
 };
 
 /** A list inside a scrolling screen, which grows on request so that the sections below stay within reach. */

@@ -43,8 +43,8 @@ export const DoseRowView = memo(
     return (
       <Touchable
         aria-label={compact([
-          timeContext,
           time,
+          timeContext,
           name,
           amount,
           t(`doses:status.${status}`),
@@ -75,7 +75,7 @@ export const DoseRowView = memo(
           <StatusBadge status={status} isAwaitingSync={isAwaitingSync} />
         </Column>
         {!isStacked && (
-          <MedicationEmblem name={dose.name} colour={dose.colour} />
+          <MedicationEmblem doseUnit={dose.doseUnit} colour={dose.colour} />
         )}
       </Touchable>
     );

@@ -42,7 +42,7 @@ export const DoseSummaryCard = ({dose}: {dose: Dose}) => {
           </AppText>
         </Column>
         {!isStacked && (
-          <MedicationEmblem name={dose.name} colour={dose.colour} />
+          <MedicationEmblem doseUnit={dose.doseUnit} colour={dose.colour} />
         )}
       </Row>
       <StatusBadge

@@ -55,7 +55,6 @@ export const MarkDoseForm = ({
               {
                 value: true,
                 label: t('doses:mark.scopeAll', {
-                  count: groupDoses.length,
                   time: formatClockTime(dose.scheduledAt, dose.timezone),
                 }),
               },

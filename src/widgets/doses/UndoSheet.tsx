@@ -37,7 +37,6 @@ export const UndoSheet = ({
     actions.push({
       variant: 'tinted',
       label: t('doses:undo.all', {
-        count: groupDoses.length,
         time: formatClockTime(dose.scheduledAt, dose.timezone),
       }),
       onPress: () => undo.run(groupDoses.map(({id}) => id)),

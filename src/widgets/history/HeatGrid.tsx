@@ -1,4 +1,5 @@
 import type {LocalDate} from '@lidwell/core';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
@@ -20,6 +21,9 @@ import {PagedList} from '../../shared/ui/PagedList';
 import {spacing, TAG_COLORS} from '../../shared/ui/theme';
 import {Touchable} from '../../shared/ui/Touchable';
 import {gridStyles, OutcomeCell} from './OutcomeCell';
+
+// Keeps the column numbers in view while scrolling.
+const ROWS_PER_HEADER = 7;
 
 const ColumnNumber = ({
   medication,
@@ -90,6 +94,19 @@ export const HeatGrid = ({
 }: HeatGridProps) => {
   const {t} = useTranslation();
 
+  const headerRow = (
+    <View style={styles.row}>
+      <View style={styles.dateColumn} />
+      {medications.map((medication, index) => (
+        <ColumnNumber
+          key={medication.medicationId}
+          medication={medication}
+          index={index}
+        />
+      ))}
+    </View>
+  );
+
   const renderDay = ({date, adherence, outcomes}: DaySummary) => {
     const spokenOutcomes = outcomes.map(
       (outcome, index) =>
@@ -97,9 +114,8 @@ export const HeatGrid = ({
     );
     return (
       <Touchable
-        key={date}
         aria-label={[
-          formatDate(date, 'long'),
+          formatDate(date, 'short'),
           formatPercentage(adherence),
           ...spokenOutcomes,
         ].join(', ')}
@@ -127,20 +143,15 @@ export const HeatGrid = ({
         horizontal
         alwaysBounceHorizontal={false}
         contentContainerStyle={styles.grid}>
-        <View style={styles.row}>
-          <View style={styles.dateColumn} />
-          {medications.map((medication, index) => (
-            <ColumnNumber
-              key={medication.medicationId}
-              medication={medication}
-              index={index}
-            />
-          ))}
-        </View>
         <PagedList
           items={[...days].reverse()}
           initialCount={14}
-          renderItem={renderDay}
+          renderItem={(day, index) => (
+            <Fragment key={day.date}>
+              {index % ROWS_PER_HEADER === 0 && headerRow}
+              {renderDay(day)}
+            </Fragment>
+          )}
         />
       </ScrollView>
       <Legend />

@@ -1,21 +1,27 @@
+import type {DoseUnit} from '@lidwell/core';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../shared/ui/AppText';
+import {Icon, type IconName} from '../../shared/ui/Icon';
 import {radii, TAG_COLORS} from '../../shared/ui/theme';
+import {useColors} from '../../shared/ui/themeHooks';
+
+const UNIT_ICONS: Record<DoseUnit, IconName> = {
+  pill: 'pill',
+  tablet: 'tablets',
+  capsule: 'pill',
+  ml: 'droplet',
+  drop: 'droplet',
+};
 
 export const MedicationEmblem = ({
-  name,
+  doseUnit,
   colour,
 }: {
-  name: string;
+  doseUnit: DoseUnit;
   colour: string | null;
 }) => (
-  <View
-    aria-hidden
-    style={[styles.emblem, {backgroundColor: colour ?? TAG_COLORS.grey}]}>
-    <AppText variant="label" color="onFill" maxFontSizeMultiplier={1.2}>
-      {[...name].slice(0, 2).join('')}
-    </AppText>
+  <View style={[styles.emblem, {backgroundColor: colour ?? TAG_COLORS.grey}]}>
+    <Icon name={UNIT_ICONS[doseUnit]} color={useColors().onFill} />
   </View>
 );
 

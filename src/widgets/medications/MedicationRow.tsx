@@ -17,7 +17,10 @@ export const MedicationRow = ({
   return (
     <ListRow
       leading={
-        <MedicationEmblem name={medication.name} colour={medication.colour} />
+        <MedicationEmblem
+          doseUnit={medication.doseUnit}
+          colour={medication.colour}
+        />
       }
       title={formatMedicationName(medication)}
       details={describeSchedule(medication.schedule, today, uses24HourClock)}

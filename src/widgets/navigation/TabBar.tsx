@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {TabParamList} from '../../features/navigation/routes';
 import {AppText} from '../../shared/ui/AppText';
@@ -17,13 +17,17 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'settings',
 };
 
-// Five labels fit the narrowest phone up to this scale. On iOS, a long press shows a label in large type.
-const MAX_LABEL_SCALE = 1.1;
+// Labels grow only as far as the bar's width allows. On iOS, a long press shows a label in large type.
+const AVERAGE_LABEL_WIDTH = 64;
 
 export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const {t} = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const maxLabelScale = Math.max(
+    1,
+    useWindowDimensions().width / (state.routes.length * AVERAGE_LABEL_WIDTH),
+  );
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
@@ -51,7 +55,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
             <AppText
               variant="small"
               color={color}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              maxFontSizeMultiplier={maxLabelScale}>
               {label}
             </AppText>
           </Touchable>

@@ -44,6 +44,7 @@ export const ConnectionChip = () => {
 
   const needsPairing = status === 'unpaired' || status === 'needsConnection';
   const statusText = t(`pillbox:status.${status}`);
+  const batteryText = t('pillbox:battery', {percent: device?.batteryPct});
   const lastSeenText =
     status === 'offline' && device?.lastSeenAt
       ? t('pillbox:lastSeen', {when: formatDateTime(device.lastSeenAt)})
@@ -53,8 +54,8 @@ export const ConnectionChip = () => {
     <Touchable
       aria-label={compact([
         statusText,
+        device && batteryText,
         lastSeenText,
-        device && t('pillbox:battery', {percent: device.batteryPct}),
       ]).join(', ')}
       accessibilityHint={t(needsPairing ? 'pillbox:pair' : 'pillbox:syncNow')}
       onPress={() =>
@@ -68,7 +69,7 @@ export const ConnectionChip = () => {
         {device && (
           <ChipItem
             icon={isBatteryLow(device) ? 'batteryLow' : 'batteryMedium'}
-            text={`${device.batteryPct}%`}
+            text={batteryText}
           />
         )}
       </View>

@@ -11,7 +11,7 @@ import {ConnectionChip} from '../pillbox/ConnectionChip';
 export const TodayHeader = ({children}: PropsWithChildren) => {
   const {t} = useTranslation();
   return (
-    <Column style={styles.header}>
+    <Column gap="lg" style={styles.header}>
       <Gradient />
       <Row gap="sm" wraps style={styles.titleRow}>
         <AppText
@@ -30,11 +30,13 @@ export const TodayHeader = ({children}: PropsWithChildren) => {
 
 const styles = StyleSheet.create({
   header: {
-    padding: spacing.md,
-    borderBottomLeftRadius: radii.card + spacing.md,
-    borderBottomRightRadius: radii.card + spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xl,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
     overflow: 'hidden',
   },
   titleRow: {justifyContent: 'space-between'},
-  title: {paddingLeft: spacing.md},
+  title: {paddingLeft: spacing.sm},
 });

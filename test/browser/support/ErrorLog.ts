@@ -4,6 +4,7 @@ import type {Page} from '@playwright/test';
 export class ErrorLog {
   private readonly entries: {text: string; url: string}[] = [];
   private readonly allowedRequestPaths: string[] = [];
+  private readonly allowedMessages: string[] = [];
 
   constructor(page: Page) {
     page.on('pageerror', error =>
@@ -21,8 +22,16 @@ export class ErrorLog {
     this.allowedRequestPaths.push(path);
   }
 
+  allowErrors(message: string): void {
+    this.allowedMessages.push(message);
+  }
+
   listUnexpectedErrors(): string[] {
     return this.entries
+      .filter(
+        ({text}) =>
+          !this.allowedMessages.some(message => text.includes(message)),
+      )
       .filter(
         ({text, url}) =>
           !text.startsWith('Failed to load resource') ||

@@ -62,7 +62,7 @@ export class AppProcess {
     };
   }
 
-  wrapDriver(driver: SqlDriver, listener: StatementListener): SqlDriver {
+  wrapDriver(driver: SqlDriver, listener: StatementListener = noop): SqlDriver {
     const reportStatement = async (
       statement: string,
       phase: 'before' | 'after',
