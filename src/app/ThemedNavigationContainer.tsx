@@ -1,5 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {useColors} from '../shared/ui/themeHooks';
 
@@ -12,5 +14,13 @@ export const ThemedNavigationContainer = ({children}: PropsWithChildren) => {
     }),
     [colors],
   );
-  return <NavigationContainer theme={theme}>{children}</NavigationContainer>;
+  return (
+    <SafeAreaView
+      edges={['left', 'right']}
+      style={[styles.page, {backgroundColor: colors.page}]}>
+      <NavigationContainer theme={theme}>{children}</NavigationContainer>
+    </SafeAreaView>
+  );
 };
+
+const styles = StyleSheet.create({page: {flex: 1}});

@@ -59,6 +59,6 @@ test('a reminder whose instant passes during a run is displayed', async () => {
   await fixture.saveMedication();
 
   expect(fixture.getDisplayed()).toMatchObject([
-    {body: 'Metformin 500 mg at 08:00.'},
+    {body: 'Metformin 500\u00a0mg at 08:00.'},
   ]);
 });

@@ -4,8 +4,14 @@ import {getInstant, MEDICATION_ID} from '../../core/test/builders';
 import {VirtualPillbox} from '../../dev/pillbox/VirtualPillbox';
 import {pairPillbox} from '../../dev/replay/pairPillbox';
 import {generateEmail} from '../../server/test/support/users';
+import {deleteCredentials} from '../../src/features/auth/credentials';
 import {getDatabaseName} from '../../src/features/storage/AccountStore';
-import {deliverRequest, dropRequest, setUpSyncHarness} from './syncHarness';
+import {
+  deliverRequest,
+  dropRequest,
+  dropResponse,
+  setUpSyncHarness,
+} from './syncHarness';
 
 const harness = setUpSyncHarness();
 let app, pillbox;
@@ -115,6 +121,13 @@ describe('signing out', () => {
     ]).toEqual(['signedOut', [], 0]);
   });
 
+  test('ends reminders at the next start if the app died first', async () => {
+    await deleteCredentials(app.runtime.services.keyValueStore);
+    app.phone.terminateApp();
+    await app.launch();
+    expect(app.listPendingNotifications()).toEqual([]);
+  });
+
   test('keeps changes that are not uploaded until the next sign-in', async () => {
     app.transport = dropRequest;
     await app.saveMedication(MEDICATION_ID, {name: 'Not uploaded'});
@@ -133,6 +146,25 @@ describe('deleting the account', () => {
       app.phone.sqlDriver.exportFile(databaseName),
       await restoreMedicationNames(),
     ]).toEqual([undefined, []]);
+  });
+
+  test('finishes at the next request if the response was lost', async () => {
+    const databaseName = getDatabaseName(app.ownerId);
+    app.transport = dropResponse;
+    await expect(app.runtime.deleteAccount()).rejects.toThrow(
+      'simulated network failure',
+    );
+
+    app.transport = deliverRequest;
+    await app.session.serverSync.sync();
+
+    await waitUntil(
+      async () => app.phone.sqlDriver.exportFile(databaseName) === undefined,
+    );
+    expect([getStatus(), app.listPendingNotifications()]).toEqual([
+      'signedOut',
+      [],
+    ]);
   });
 
   test('changes nothing while offline', async () => {

@@ -11,15 +11,14 @@ import {
 } from '../../core/test/builders';
 import {waitUntil} from '../../server/test/support/waitUntil';
 import {endLink} from '../../src/features/caregivers/caregiverCommands';
+import {archiveMedication} from '../../src/features/medications/medicationCommands';
 import {
   countOutboxEntries,
   listRejectedEntries,
 } from '../../src/features/storage/outboxRepository';
 import {listRecords} from '../../src/features/storage/recordRepository';
-import {
-  isPhoneClockWrong,
-  pullStateValue,
-} from '../../src/features/sync/pullState';
+import {isPhoneClockWrong} from '../../src/features/sync/phoneClock';
+import {pullStateValue} from '../../src/features/sync/pullState';
 import {deliverRequest, dropRequest, setUpSyncHarness} from './syncHarness';
 
 const harness = setUpSyncHarness();
@@ -94,6 +93,24 @@ test('an edit made during a push is not lost', async () => {
   expect(await restoreMedicationNames(app)).toEqual(['Edited during push']);
 });
 
+test("a rename on an out-of-date phone does not revert another phone's archive", async () => {
+  const app = await harness.signInOnNewPhone();
+  await app.saveMedication(MEDICATION_ID);
+  await app.syncAll();
+  const staleApp = await harness.signInOnNewPhone({email: app.email});
+  await app.runCommand(archiveMedication, MEDICATION_ID);
+  await app.syncAll();
+  harness.clock.jumpTo(getInstant('05:00'));
+
+  await staleApp.saveMedication(MEDICATION_ID, {name: 'Renamed'});
+  await staleApp.syncAll();
+
+  expect([
+    await staleApp.listMedicationNames(),
+    await staleApp.listSlots(),
+  ]).toEqual([['Renamed'], []]);
+});
+
 test('a phone whose clock runs ahead cannot block a later edit', async () => {
   const fastApp = await harness.signInOnNewPhone({clockErrorMs: HOUR_MS});
   await fastApp.saveMedication(MEDICATION_ID);
@@ -115,7 +132,9 @@ test.each([
   const app = await harness.signInOnNewPhone({
     clockErrorMs: minutes * MINUTE_MS,
   });
-  expect(isPhoneClockWrong(await readPullState(app))).toBe(expected);
+  expect(
+    isPhoneClockWrong(await readPullState(app), app.session.store.clock.now()),
+  ).toBe(expected);
 });
 
 test.each([
@@ -201,6 +220,13 @@ describe("a caregiver's phone", () => {
       await caregiver.listSlots(patient.ownerId),
       await caregiver.listMedicationNames(patient.ownerId),
     ]).toEqual([[], []]);
+  });
+
+  test('erases the patient on "stop following" even if the next pull fails', async () => {
+    caregiver.transport = request =>
+      request.method === 'delete' ? deliverRequest(request) : dropRequest();
+    await endLink(caregiver.session, link.id);
+    expect(await caregiver.listSlots(patient.ownerId)).toEqual([]);
   });
 
   test('gets the whole history again after a new link', async () => {

@@ -29,8 +29,8 @@ export const dropResponse = request => sendOverHttp(request).then(dropRequest);
 export class TestApp {
   transport = deliverRequest;
 
-  constructor(server, phone, email) {
-    Object.assign(this, {server, phone, email});
+  constructor({server, phone, clock, email}) {
+    Object.assign(this, {server, phone, clock, email});
   }
 
   get session() {
@@ -113,7 +113,8 @@ export const setUpSyncHarness = () => {
       pillboxes = [],
     } = {}) => {
       const clock = {
-        now: () => harness.clock.now() + clockErrorMs,
+        errorMs: clockErrorMs,
+        now: () => harness.clock.now() + clock.errorMs,
         startTimer: (callback, delayMs) =>
           harness.clock.startTimer(callback, delayMs),
       };
@@ -123,7 +124,7 @@ export const setUpSyncHarness = () => {
         pillboxes,
         phoneId: `phone-${apps.length}`,
       });
-      const app = new TestApp(harness.server, phone, email);
+      const app = new TestApp({server: harness.server, phone, clock, email});
       apps.push(app);
       await app.launch();
       await app.signIn();

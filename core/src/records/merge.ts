@@ -1,3 +1,5 @@
+import {GROSS_CLOCK_ERROR_MS} from '../time/durations';
+import type {Instant} from '../time/localDate';
 import type {Change} from './changes';
 import type {Device} from './mutableRecords';
 
@@ -36,4 +38,23 @@ export const mergeChanges = (stored: Change, incoming: Change): Change => {
       : stored;
   }
   return stored;
+};
+
+/**
+ * Prepares the copy of a record that this side holds for `mergeChanges`. A `lastSeenAt` from a clock
+ * that ran far ahead would outrank every true reading until that date, so it yields to a plausible one.
+ */
+export const discardFutureReading = (
+  held: Change,
+  received: Change,
+  now: Instant,
+): Change => {
+  if (held.type !== 'device' || received.type !== 'device') {
+    return held;
+  }
+  const isInFuture = ({lastSeenAt}: Device) =>
+    (lastSeenAt ?? 0) > now + GROSS_CLOCK_ERROR_MS;
+  return isInFuture(held.record) && !isInFuture(received.record)
+    ? {type: 'device', record: {...held.record, lastSeenAt: null}}
+    : held;
 };

@@ -1,8 +1,10 @@
 import {
   changeSchema,
+  discardFutureReading,
   mergeChanges,
   parseInput,
   type Change,
+  type Instant,
   type ParseResult,
   type PushResponse,
 } from '@lidwell/core';
@@ -50,6 +52,7 @@ const getRecordKey = ({type, record}: Change) => `${type}/${record.id}`;
 const mergePush = (
   storedChanges: readonly Change[],
   incomingChanges: readonly Change[],
+  now: Instant,
 ) => {
   const changesByKey = new Map(
     storedChanges.map(change => [getRecordKey(change), change]),
@@ -58,7 +61,9 @@ const mergePush = (
   for (const incoming of incomingChanges) {
     const key = getRecordKey(incoming);
     const stored = changesByKey.get(key);
-    const merged = stored ? mergeChanges(stored, incoming) : incoming;
+    const merged = stored
+      ? mergeChanges(discardFutureReading(stored, incoming, now), incoming)
+      : incoming;
     if (merged !== stored) {
       alteredChanges.push(...(stored ? [stored, merged] : [merged]));
     }
@@ -79,6 +84,7 @@ const storeChanges = (
     const {mergedChanges, alteredChanges} = mergePush(
       await listStoredChanges(manager, ownerId, changes),
       changes.map(change => overwriteProfileEmail(change, account.email)),
+      now(),
     );
     // A record whose write lost or tied also gets a new version, so that the next pull returns it.
     await saveRecords(manager, account, mergedChanges);

@@ -12,7 +12,7 @@ export const isDataStale = (dataAsOf: Instant, now: Instant): boolean =>
 
 /**
  * A caregiver knows of a dose only once the box was read and this phone then pulled,
- * so a dose reads "awaiting sync" until both have happened.
+ * so a dose reads "awaiting sync" until both have happened. Whether the box is in range now is unknown.
  */
 export const getFollowedSyncState = (
   device: Device | null,
@@ -22,5 +22,5 @@ export const getFollowedSyncState = (
   const lastSeenAt = device
     ? Math.min(device.lastSeenAt ?? 0, lastPulledAt)
     : lastPulledAt;
-  return {lastSeenAt, isConnected: !isDataStale(lastSeenAt, now)};
+  return {lastSeenAt, isConnected: !device && !isDataStale(lastPulledAt, now)};
 };

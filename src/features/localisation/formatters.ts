@@ -63,13 +63,15 @@ export const formatWeekday = (
 export const formatAmount = ({doseAmount, doseUnit}: Dosage): string =>
   i18n.t(`doses:amount.${doseUnit}`, {count: doseAmount});
 
+/** A no-break space keeps "500 mg" on one line. */
 export const formatMedicationName = ({
   name,
   strength,
 }: {
   name: string;
   strength: string | null;
-}): string => (strength ? `${name} ${strength}` : name);
+}): string =>
+  strength ? `${name} ${strength.replace(/(\d) /g, '$1\u00a0')}` : name;
 
 export const formatPercentage = (percentage: number | null): string =>
   percentage === null ? '—' : `${percentage}%`;

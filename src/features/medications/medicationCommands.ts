@@ -5,6 +5,7 @@ import {
   type Change,
   type MedicationDraft,
 } from '@lidwell/core';
+import {isEqual} from 'es-toolkit';
 
 import {skipUnresolvedSlots} from '../doses/doseCommands';
 import {CommandRefusedError} from '../storage/CommandRefusedError';
@@ -31,7 +32,7 @@ export const toMedicationDraft = ({
     ...pickDosage(schedule),
     name,
     colour,
-    times,
+    times: [...times].sort(),
     weekdays,
     startDate,
     endDate,
@@ -46,11 +47,25 @@ const findMedication = async (
     medication => medication.id === medicationId,
   );
 
+/** Such an edit appends no Schedule, which on an out-of-date phone would revert another phone's archive or new dosage. */
+const changesOnlyNameOrColour = (
+  medication: ScheduledMedication,
+  draft: MedicationDraft,
+): boolean => {
+  const {name, colour} = medication;
+  const storedDraft = toMedicationDraft(medication);
+  return (
+    !isEqual(draft, storedDraft) &&
+    isEqual({...draft, name, colour}, storedDraft)
+  );
+};
+
 /** Writes the Medication record and appends its Schedule fact. */
 const writeMedication = async (
   transaction: StoreTransaction,
   {medicationId, draft}: MedicationEdit,
   state: MedicationState,
+  {appendsSchedule = true} = {},
 ): Promise<void> => {
   const {sql, ownerId} = transaction;
   const {name, colour, ...scheduleFields} = draft;
@@ -93,7 +108,10 @@ const writeMedication = async (
       },
     }),
   );
-  await transaction.saveChanges([medicationChange, ...scheduleChanges]);
+  await transaction.saveChanges([
+    medicationChange,
+    ...(appendsSchedule ? scheduleChanges : []),
+  ]);
 };
 
 const setMedicationState = async (
@@ -141,6 +159,10 @@ export const saveMedication = async (
     transaction,
     edit,
     medication?.active === false ? 'archived' : 'active',
+    {
+      appendsSchedule:
+        !medication || !changesOnlyNameOrColour(medication, edit.draft),
+    },
   );
 };
 

@@ -60,7 +60,6 @@ export const toFormValues = (
   medication: ScheduledMedication,
 ): MedicationFormValues => ({
   ...toMedicationDraft(medication),
-  times: [...medication.schedule.times].sort(),
   strength: medication.strength ?? '',
   doseAmount: formatAmountText(medication.doseAmount),
   compartment: String(medication.compartment ?? ''),

@@ -1,8 +1,7 @@
 import {medicationFormSchema} from '@lidwell/core';
-import {keepPreviousData} from '@tanstack/react-query';
 import {useWatch} from 'react-hook-form';
 
-import {useStoreQuery} from '../storage/storeHooks';
+import {usePreviewQuery} from '../patient/usePreviewQuery';
 import type {MedicationFormControl} from './medicationForm';
 import {previewSave} from './medicationPreviews';
 
@@ -20,12 +19,11 @@ export const useSavePreviewQuery = (
     draft.startDate,
     draft.endDate,
   ];
-  return useStoreQuery(
-    ['savePreview', medicationId, recurrence, skipDroppedSlots],
+  return usePreviewQuery(
+    ['save', medicationId, recurrence, skipDroppedSlots],
     store =>
       draft
         ? previewSave(store, {medicationId, draft, skipDroppedSlots})
         : Promise.resolve(null),
-    {placeholderData: keepPreviousData},
   );
 };

@@ -6,7 +6,11 @@ import {
 } from '../medications/medicationQueries';
 import {findPairedDevice} from '../pillbox/deviceRepository';
 import {getSettings, type EffectiveSettings} from '../settings/settingsQueries';
-import {findLastDatedOpening, findRecord} from '../storage/recordRepository';
+import {
+  findLastDatedOpening,
+  findRecord,
+  hasLaterUndatedOpening,
+} from '../storage/recordRepository';
 import type {SqlExecutor} from '../storage/sql';
 
 export type PatientSummary = {
@@ -15,7 +19,9 @@ export type PatientSummary = {
   settings: EffectiveSettings;
   medications: ScheduledMedication[];
   device: Device | null;
+  /** The last opening whose time is known. */
   lastOpening: LidEvent | null;
+  hasLaterUndatedOpening: boolean;
 };
 
 /** Returns null once a followed patient has been erased from this phone. */
@@ -27,13 +33,19 @@ export const loadPatientSummary = async (
   if (!profile) {
     return null;
   }
+  const lastOpening = await findLastDatedOpening(sql, ownerId);
   return {
     ownerId,
     profile,
     settings: await getSettings(sql, ownerId),
     medications: await listMedications(sql, ownerId),
     device: await findPairedDevice(sql, ownerId),
-    lastOpening: await findLastDatedOpening(sql, ownerId),
+    lastOpening,
+    hasLaterUndatedOpening: await hasLaterUndatedOpening(
+      sql,
+      ownerId,
+      lastOpening,
+    ),
   };
 };
 

@@ -9,7 +9,7 @@ import {
   revokeToken,
   verifyCode,
 } from '../api/authRequests';
-import {createApiClient, type ApiClient} from '../api/client';
+import {createApiClient, getHttpStatus, type ApiClient} from '../api/client';
 import {
   deleteCredentials,
   loadCredentials,
@@ -44,6 +44,8 @@ export class AppRuntime {
   private readonly client: ApiClient;
   private readonly transitionMutex = new Mutex();
   private credentials: Credentials | null = null;
+  /** The credentials of a deletion whose response never came. A 401 for them means that it succeeded. */
+  private credentialsPendingDeletion: Credentials | null = null;
 
   constructor(services: Services) {
     this.services = services;
@@ -69,6 +71,8 @@ export class AppRuntime {
         if (credentials) {
           await this.startSession(credentials);
         } else {
+          // The app may have died during a sign-out.
+          await this.services.notifications.cancelAll();
           this.state.setState(SIGNED_OUT);
         }
       } catch (error) {
@@ -134,11 +138,13 @@ export class AppRuntime {
     return this.transitionMutex.runExclusive(async () => {
       const {session} = this.state.getState();
       if (session) {
-        await deleteServerAccount(this.client);
-        await this.endSession();
-        await this.services.sqlDriver.deleteDatabase(
-          getDatabaseName(session.store.ownerId),
-        );
+        await deleteServerAccount(this.client).catch((error: unknown) => {
+          if (getHttpStatus(error) === undefined) {
+            this.credentialsPendingDeletion = this.credentials;
+          }
+          throw error;
+        });
+        await this.eraseLocalAccount(session);
       }
     });
   }
@@ -181,6 +187,13 @@ export class AppRuntime {
     await session.end();
   }
 
+  private async eraseLocalAccount({store}: AccountSession): Promise<void> {
+    await this.endSession();
+    await this.services.sqlDriver.deleteDatabase(
+      getDatabaseName(store.ownerId),
+    );
+  }
+
   private expireToken(): Promise<void> {
     const rejectedCredentials = this.credentials;
     return this.transitionMutex.runExclusive(async () => {
@@ -191,6 +204,9 @@ export class AppRuntime {
         this.credentials !== rejectedCredentials
       ) {
         return;
+      }
+      if (rejectedCredentials === this.credentialsPendingDeletion) {
+        return this.eraseLocalAccount(session);
       }
       this.credentials = {...rejectedCredentials, token: null};
       this.state.setState({status: 'expired'});

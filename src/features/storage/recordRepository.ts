@@ -82,6 +82,24 @@ export const findLastDatedOpening = async (
   return opening ?? null;
 };
 
+/** Whether the box logged an opening of unknown time after `datedOpening`. */
+export const hasLaterUndatedOpening = async (
+  sql: SqlExecutor,
+  ownerId: string,
+  datedOpening: LidEvent | null,
+): Promise<boolean> => {
+  const openings = await listFactsBetween(
+    sql,
+    ownerId,
+    'lidEvent',
+    datedOpening?.openedAt ?? 0,
+  );
+  return openings.some(
+    ({timeUnknown, logId, seq}) =>
+      timeUnknown && (logId !== datedOpening?.logId || seq > datedOpening.seq),
+  );
+};
+
 export const replaceRecords = (
   sql: SqlExecutor,
   changes: readonly Change[],

@@ -7,6 +7,7 @@ import {
   type SlotSource,
 } from '@lidwell/core';
 
+import {pullStateValue} from '../sync/pullState';
 import {listFactsBetween, listRecords} from './recordRepository';
 import {deleteSlots, listSlots, replaceSlots} from './slotRepository';
 import type {SqlExecutor} from './sql';
@@ -63,7 +64,13 @@ export const refreshSlots = async (
       listSlots(sql, ownerId, {fromDate, toDate: '9999-12-31'}),
     loadHorizonDate: () => Promise.resolve(state.horizonDate),
   };
-  const diff = await computeSlotDiff(source, state.staleFrom ?? Infinity, now);
+  // A clock that was reset into the past must not pull the horizon back, which would cancel every reminder.
+  const {lastPulledAt} = await pullStateValue.read(sql);
+  const diff = await computeSlotDiff(
+    source,
+    state.staleFrom ?? Infinity,
+    Math.max(now, lastPulledAt ?? now),
+  );
   if (diff) {
     await deleteSlots(sql, diff.deletedSlots);
     await replaceSlots(sql, diff.upsertedSlots);

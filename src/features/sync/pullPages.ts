@@ -1,4 +1,5 @@
 import {
+  discardFutureReading,
   mergeChanges,
   type CaregiverLink,
   type Change,
@@ -28,6 +29,7 @@ import {pullStateValue, updatePullState} from './pullState';
 const mergeRecordGroup = async (
   sql: SqlExecutor,
   pulledChanges: readonly Change[],
+  serverTime: Instant,
 ): Promise<void> => {
   const [firstChange] = pulledChanges;
   if (!firstChange) {
@@ -52,7 +54,10 @@ const mergeRecordGroup = async (
       continue;
     }
     const localChange = {type, record: localRecord} as Change;
-    const mergedChange = mergeChanges(pulledChange, localChange);
+    const mergedChange = mergeChanges(
+      pulledChange,
+      discardFutureReading(localChange, pulledChange, serverTime),
+    );
     if (!isEqual(mergedChange, localChange)) {
       newVersions.push(mergedChange);
       replacedVersions.push(localChange);
@@ -63,7 +68,7 @@ const mergeRecordGroup = async (
 };
 
 /** Erases each patient that the account no longer follows, and drops each stored link that is not in `activeLinks`. */
-const removeEndedLinks = async (
+export const removeEndedLinks = async (
   {sql, ownerId}: StoreTransaction,
   activeLinks: readonly CaregiverLink[],
 ): Promise<void> => {
@@ -92,7 +97,7 @@ const applyPage = async (
   for (const changes of Object.values(
     groupBy(page.changes, ({type, record}) => `${record.ownerId}/${type}`),
   )) {
-    await mergeRecordGroup(sql, changes);
+    await mergeRecordGroup(sql, changes, serverTime);
   }
   await removeEndedLinks(transaction, links);
   if (page.more) {

@@ -1,9 +1,7 @@
-import {MINUTE_MS, type CaregiverLink, type Instant} from '@lidwell/core';
+import type {CaregiverLink, Instant} from '@lidwell/core';
 
 import {defineLocalValue} from '../storage/localValues';
 import type {SqlExecutor} from '../storage/sql';
-
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 export type PullState = {
   cursor: string | null;
@@ -29,6 +27,3 @@ export const updatePullState = async (
   update: Partial<PullState>,
 ): Promise<void> =>
   pullStateValue.write(sql, {...(await pullStateValue.read(sql)), ...update});
-
-export const isPhoneClockWrong = ({serverClockOffsetMs}: PullState): boolean =>
-  Math.abs(serverClockOffsetMs) > MAX_CLOCK_SKEW_MS;

@@ -9,12 +9,13 @@ import {Column, Row} from './layout';
 import {ScrollBody} from './ScrollBody';
 import {radii, sizes, spacing} from './theme';
 import {createThemedStyles, useIsStackedLayout} from './themeHooks';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 type ScreenProps = PropsWithChildren<{
   title: string;
   /** Omitted on a tab, whose tab bar also covers the bottom inset. */
   onBack?: () => void;
-  /** Pinned below the content, unless large text would leave the content no space. */
+  /** Pinned below the content, unless the keyboard would cover it or large text leaves no space. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
@@ -32,7 +33,8 @@ export const Screen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isStacked = useIsStackedLayout();
-  const isFooterPinned = Boolean(footer) && !isStacked;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isFooterPinned = Boolean(footer) && !isStacked && !isKeyboardVisible;
   const bottomInset = onBack ? insets.bottom : 0;
   const contentBottomPadding =
     spacing.xl +
@@ -45,8 +47,6 @@ export const Screen = ({
         styles.screen,
         {
           paddingTop: insets.top,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
         },
       ]}>
       <Row gap="xs" style={[styles.header, onBack && styles.headerWithBack]}>

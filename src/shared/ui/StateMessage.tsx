@@ -6,6 +6,7 @@ import {Icon, type IconName} from './Icon';
 import {Column} from './layout';
 import {radii, spacing, type Tone} from './theme';
 import {useColors} from './themeHooks';
+import {useAnnouncement} from './useAnnouncement';
 
 export type StateMessageProps = PropsWithChildren<{
   icon: IconName | 'spinner';
@@ -23,9 +24,10 @@ export const StateMessage = ({
   children,
 }: StateMessageProps) => {
   const {text, fill} = useColors().tones[tone];
+  useAnnouncement(title);
   return (
     <Column gap="xl" style={styles.container}>
-      <Column aria-live="polite">
+      <Column>
         <View style={[styles.iconCircle, {backgroundColor: fill}]}>
           {icon === 'spinner' ? (
             <ActivityIndicator aria-label={title} size="large" color={text} />

@@ -6,10 +6,8 @@ import {restoreMedication} from '../../features/medications/medicationCommands';
 import {previewRestore} from '../../features/medications/medicationPreviews';
 import type {ScheduledMedication} from '../../features/medications/medicationQueries';
 import {useTimeFormat} from '../../features/patient/patientContext';
-import {
-  useStoreCommand,
-  useStoreQuery,
-} from '../../features/storage/storeHooks';
+import {usePreviewQuery} from '../../features/patient/usePreviewQuery';
+import {useStoreCommand} from '../../features/storage/storeHooks';
 import {Button} from '../../shared/ui/Button';
 import {Notice} from '../../shared/ui/Notice';
 import {ConfirmSheet} from '../feedback/ConfirmSheet';
@@ -23,7 +21,7 @@ const RestoreSheet = ({
 }: RestoreProps & {onClose: () => void}) => {
   const {t} = useTranslation();
   const {formatDateTime} = useTimeFormat();
-  const preview = useStoreQuery(['restorePreview', id], store =>
+  const preview = usePreviewQuery(['restore', id], store =>
     previewRestore(store, id),
   );
   const restore = useStoreCommand(restoreMedication, {onSuccess: onClose});

@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {Platform, useWindowDimensions, View} from 'react-native';
 
 import type {TabParamList} from '../../features/navigation/routes';
 import {AppText} from '../../shared/ui/AppText';
@@ -20,6 +20,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 // Labels grow only as far as the bar's width allows. On iOS, a long press shows a label in large type.
 const AVERAGE_LABEL_WIDTH = 64;
 
+// iOS maps the tab role to no trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
   const {t} = useTranslation();
   const colors = useColors();
@@ -38,7 +41,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer

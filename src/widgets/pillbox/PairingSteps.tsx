@@ -10,6 +10,7 @@ import {ListRow} from '../../shared/ui/ListRow';
 import {StateMessage} from '../../shared/ui/StateMessage';
 import {radii} from '../../shared/ui/theme';
 import {createThemedStyles} from '../../shared/ui/themeHooks';
+import {useAnnouncement} from '../../shared/ui/useAnnouncement';
 import {PairingFailure} from './PairingFailure';
 import {PairingNameForm} from './PairingNameForm';
 
@@ -19,6 +20,11 @@ export const PairingSteps = ({onPaired}: {onPaired: () => void}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {flow, state} = usePairingFlow();
+  useAnnouncement(
+    state.step === 'scanning' && state.pillboxes.length > 0
+      ? t('pillbox:pairing.listed')
+      : undefined,
+  );
   const startScan = () => void flow.startScan();
 
   const reportPaired = useEffectEvent(onPaired);

@@ -4,14 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {formatTimezone} from '../../features/localisation/formatters';
 import {usePatient, useTimeFormat} from '../../features/patient/patientContext';
+import {usePreviewQuery} from '../../features/patient/usePreviewQuery';
 import {
   changeTimezone,
   previewTimezoneChange,
 } from '../../features/settings/timezoneChange';
-import {
-  useStoreCommand,
-  useStoreQuery,
-} from '../../features/storage/storeHooks';
+import {useStoreCommand} from '../../features/storage/storeHooks';
 import {ChoiceField} from '../../shared/ui/ChoiceField';
 import {Column} from '../../shared/ui/layout';
 import {Notice} from '../../shared/ui/Notice';
@@ -32,7 +30,7 @@ export const TimezoneChangeSheet = ({
   const {t} = useTranslation();
   const {now} = usePatient();
   const {formatDateTime} = useTimeFormat();
-  const preview = useStoreQuery(['timezonePreview', timezone], store =>
+  const preview = usePreviewQuery(['timezone', timezone], store =>
     previewTimezoneChange(store, timezone),
   );
   const change = useStoreCommand(changeTimezone, {onSuccess: onChanged});

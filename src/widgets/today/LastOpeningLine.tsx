@@ -5,17 +5,22 @@ import {IconLine} from '../../shared/ui/IconLine';
 
 export const LastOpeningLine = () => {
   const {t} = useTranslation();
-  const {lastOpening, device, pillboxSync} = usePatient();
+  const {lastOpening, hasLaterUndatedOpening, device, pillboxSync} =
+    usePatient();
   const {formatDateTime} = useTimeFormat();
+  if (hasLaterUndatedOpening) {
+    return <IconLine icon="packageOpen" text={t('today:lastOpenedUnknown')} />;
+  }
   if (!lastOpening) {
     return (
       device && <IconLine icon="packageOpen" text={t('today:noOpening')} />
     );
   }
   // Out of range, the box may have been opened since, so the text must not claim to know its last opening.
-  const key = pillboxSync?.isConnected
-    ? 'today:lastOpened'
-    : 'today:lastOpeningReceived';
+  const key =
+    device && pillboxSync?.isConnected
+      ? 'today:lastOpened'
+      : 'today:lastOpeningReceived';
   return (
     <IconLine
       icon="packageOpen"

@@ -217,6 +217,8 @@ export class ConnectionMachine {
     if (getErrorCode(error) === null) {
       this.dependencies.logError('store pillbox openings', error);
       this.state.setState({problem: 'storageFailed'});
+    } else if (getErrorCode(error) === 'invalidPhoneClock') {
+      this.state.setState({problem: 'invalidPhoneClock'});
     } else if (this.failureCount > MAX_TRANSIENT_FAILURE_COUNT) {
       this.dependencies.logError('sync pillbox', error);
       this.state.setState({problem: 'syncFailed'});

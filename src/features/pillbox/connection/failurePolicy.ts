@@ -9,6 +9,7 @@ export type PillboxProblem =
   | 'bondLost'
   | 'unsupportedVersion'
   | 'storageFailed'
+  | 'invalidPhoneClock'
   /** The box connects, but several runs in a row have failed. */
   | 'syncFailed';
 

@@ -1,4 +1,4 @@
-import {MIN_SCHEDULE_INSTANT, SECOND_MS, type Instant} from '@lidwell/core';
+import {SECOND_MS, type Instant} from '@lidwell/core';
 
 import type {Clock} from '../../../shared/clock';
 import {PillboxError, type LogStatus, type PillboxLink} from '../PillboxLink';
@@ -17,13 +17,6 @@ export type MeasuredStatus = LogStatus & {
 };
 
 const computeOffsetMs = (phoneTime: Instant, boxTime: Instant) => {
-  // An offline phone can restart with its factory date, which would misdate the whole backlog for good.
-  if (phoneTime < MIN_SCHEDULE_INSTANT) {
-    throw new PillboxError(
-      'invalidPhoneClock',
-      `phoneTime ${phoneTime} is before ${MIN_SCHEDULE_INSTANT}`,
-    );
-  }
   const offsetMs = Math.floor(phoneTime / SECOND_MS) * SECOND_MS - boxTime;
   return Math.abs(offsetMs) > CLOCK_TOLERANCE_MS ? offsetMs : 0;
 };

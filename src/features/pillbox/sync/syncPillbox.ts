@@ -1,8 +1,9 @@
 import {isEqual, pick} from 'es-toolkit';
 
 import type {AccountStore} from '../../storage/AccountStore';
+import {hasGrossClockError} from '../../sync/phoneClock';
 import {getEraOffsetsValue, isClockSetPendingValue} from '../localState';
-import type {PillboxInfo, PillboxLink} from '../PillboxLink';
+import {PillboxError, type PillboxInfo, type PillboxLink} from '../PillboxLink';
 import type {DatingContext} from './dateRecord';
 import {addMeasurement, type EraOffsets} from './eraOffsets';
 import {alignCursor, selectNewRecords, type LogCursor} from './logCursor';
@@ -66,7 +67,15 @@ export const syncPillbox = async (
   const storedState = await store.read(sql =>
     loadSyncState(sql, store.ownerId, deviceId),
   );
-  const {device, isClockSetPending} = storedState;
+  const {device, isClockSetPending, pullState} = storedState;
+  const now = store.clock.now();
+  // An opening is dated for good, so the backlog stays on the box until the phone's clock is corrected.
+  if (hasGrossClockError(pullState, now)) {
+    throw new PillboxError(
+      'invalidPhoneClock',
+      `phone time ${now} cannot be correct`,
+    );
+  }
   let {offsets} = storedState;
   let cursor: LogCursor = pick(device, ['logId', 'lastSeq']);
 

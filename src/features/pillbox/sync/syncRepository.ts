@@ -10,6 +10,7 @@ import {differenceBy} from 'es-toolkit';
 import {listRecordsByIds} from '../../storage/recordRepository';
 import type {SqlExecutor} from '../../storage/sql';
 import type {StoreTransaction} from '../../storage/StoreTransaction';
+import {pullStateValue} from '../../sync/pullState';
 import {findPairedDevice} from '../deviceRepository';
 import {
   getEraOffsetsValue,
@@ -46,6 +47,7 @@ export const loadSyncState = async (
 ) => ({
   device: await loadPairedDevice({sql, ownerId}, deviceId),
   offsets: await getEraOffsetsValue(deviceId).read(sql),
+  pullState: await pullStateValue.read(sql),
   isClockSetPending: await isClockSetPendingValue.read(sql),
 });
 
