@@ -59,7 +59,14 @@ export default defineConfig(
   {
     files: TEST_FILES,
     extends: [typescript.configs.disableTypeChecked],
-    rules: {'@typescript-eslint/no-non-null-assertion': 'off'},
+    languageOptions: {
+      globals: {...globals.node, ...globals.jest, ...globals.browser},
+    },
+    // tsc does not check tests, so the linter reports their undefined names.
+    rules: {
+      'no-undef': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
   },
   {
     files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],

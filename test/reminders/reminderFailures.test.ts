@@ -38,7 +38,7 @@ describe('when the system refuses one notification', () => {
 test('a failed database read keeps the pending reminders', async () => {
   const fixture = await createMetforminFixture();
   const pendingBeforeFailure = fixture.getPending();
-  fixture.driver.abortConnections();
+  await fixture.store.close();
 
   await fixture.scheduler.reconcile();
 

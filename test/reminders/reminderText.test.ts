@@ -51,7 +51,7 @@ test('a rename changes the pending text', async () => {
 
   await fixture.saveMedication({name: 'Glucophage'});
 
-  expect(getBodyAt(fixture, '08:00')).toBe('Glucophage 500 mg at 08:00.');
+  expect(getBodyAt(fixture, '08:00')).toBe('Glucophage 500\u00a0mg at 08:00.');
 });
 
 test('only reminders within four hours of an opening mention it', async () => {

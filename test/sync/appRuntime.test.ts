@@ -4,6 +4,7 @@ import {getInstant, MEDICATION_ID} from '../../core/test/builders';
 import {VirtualPillbox} from '../../dev/pillbox/VirtualPillbox';
 import {pairPillbox} from '../../dev/replay/pairPillbox';
 import {generateEmail} from '../../server/test/support/users';
+import {waitUntil} from '../../server/test/support/waitUntil';
 import {deleteCredentials} from '../../src/features/auth/credentials';
 import {getDatabaseName} from '../../src/features/storage/AccountStore';
 import {

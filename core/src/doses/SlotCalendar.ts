@@ -1,5 +1,3 @@
-import {memoize} from 'es-toolkit';
-
 import type {Recurrence, Schedule} from '../records/facts';
 import {formatSlotId} from '../records/ids';
 import {
@@ -21,14 +19,12 @@ import type {Timing} from './timing';
  */
 export const SLOT_REACH_DAYS = 3;
 
-const getCachedDate = memoize(toLocalDate);
-
 /** Rule 1: weekday 1 is Monday, and the start and end dates are inclusive. */
 export const getScheduledTimes = (
   schedule: Recurrence,
   day: EpochDay,
 ): readonly WallTime[] => {
-  const date = getCachedDate(day);
+  const date = toLocalDate(day);
   const isScheduled =
     schedule.active &&
     date >= schedule.startDate &&
@@ -124,7 +120,7 @@ export class SlotCalendar {
     notBefore: Instant = -Infinity,
   ): DoseSlot {
     const {schedule, timing} = this;
-    const date = getCachedDate(day);
+    const date = toLocalDate(day);
     const scheduledAt = getWallTimeResolver(timing.timezone)(day, time);
     const slot: DoseSlot = {
       id: formatSlotId(schedule.medicationId, date, time),

@@ -26,6 +26,8 @@ import {findFirstTimezoneChange, getLatestTiming} from './timing';
 export const HORIZON_DAYS = 14;
 
 export type SlotDiff = {
+  /** Every slot of the replayed dates, changed or not. */
+  replayedSlots: DoseSlot[];
   upsertedSlots: DoseSlot[];
   deletedSlots: DoseSlot[];
   horizonDate: LocalDate;
@@ -104,10 +106,15 @@ const loadRecentFacts = async (source: SlotSource, fromDate: LocalDate) => {
   return {lidEvents, doseActions: await source.loadDoseActions(since)};
 };
 
-const areSlotsEqual = (first: DoseSlot, second: DoseSlot): boolean =>
-  (Object.keys(first) as (keyof DoseSlot)[]).every(
-    key => first[key] === second[key],
-  );
+const areSlotsEqual = (first: DoseSlot, second: DoseSlot): boolean => {
+  let field: keyof DoseSlot;
+  for (field in first) {
+    if (first[field] !== second[field]) {
+      return false;
+    }
+  }
+  return true;
+};
 
 const diffSlots = (
   storedSlots: readonly DoseSlot[],
@@ -174,5 +181,5 @@ export const computeSlotDiff = async (
     rematchFrom,
     storedMatches,
   });
-  return {...diffSlots(storedSlots, replayedSlots), horizonDate};
+  return {...diffSlots(storedSlots, replayedSlots), replayedSlots, horizonDate};
 };

@@ -1,3 +1,5 @@
+import {memoize} from 'es-toolkit';
+
 import {DAY_MS} from './durations';
 
 /** Milliseconds since the Unix epoch. */
@@ -12,8 +14,9 @@ export type EpochDay = number;
 export const toEpochDay = (date: LocalDate): EpochDay =>
   Date.parse(date) / DAY_MS;
 
-export const toLocalDate = (day: EpochDay): LocalDate =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const toLocalDate = memoize((day: EpochDay): LocalDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 
 export const getUtcEpochDay = (instant: Instant): EpochDay =>
   Math.floor(instant / DAY_MS);

@@ -1,6 +1,7 @@
-import {In, type EntityManager} from 'typeorm';
+import type {EntityManager} from 'typeorm';
 
 import {AccountEntity, type Account} from '../database/entities/Account';
+import {selectEntities} from '../database/selectEntities';
 import {HttpError} from '../http/HttpError';
 
 /**
@@ -12,11 +13,12 @@ export const lockCallerAccount = async (
   callerId: string,
   otherAccountIds: readonly string[] = [],
 ): Promise<Account> => {
-  const accounts = await manager.find(AccountEntity, {
-    where: {id: In([callerId, ...otherAccountIds])},
-    order: {id: 'ASC'},
-    lock: {mode: 'for_no_key_update'},
-  });
+  const accounts = await selectEntities(
+    manager,
+    AccountEntity,
+    'WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+    [[callerId, ...otherAccountIds]],
+  );
   const caller = accounts.find(({id}) => id === callerId);
   if (!caller) {
     throw new HttpError('unauthorized', 'the account was deleted');

@@ -4,6 +4,7 @@ import {DAY_MS, HOUR_MS} from '@lidwell/core';
 import {LessThan, type EntityManager} from 'typeorm';
 
 import {SessionEntity, type Session} from '../database/entities/Session';
+import {selectEntities} from '../database/selectEntities';
 import {hashText} from '../hashText';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -31,7 +32,12 @@ export const resumeSession = async (
   token: string,
 ): Promise<Session | null> => {
   const tokenHash = hashText(token);
-  const session = await manager.findOneBy(SessionEntity, {tokenHash});
+  const [session] = await selectEntities(
+    manager,
+    SessionEntity,
+    'WHERE token_hash = $1',
+    [tokenHash],
+  );
   const now = Date.now();
   if (!session || now - session.lastUsedAt > IDLE_TIMEOUT_MS) {
     return null;

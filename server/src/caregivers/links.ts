@@ -4,6 +4,7 @@ import type {CaregiverLink, Instant} from '@lidwell/core';
 import {IsNull, type EntityManager} from 'typeorm';
 
 import {LinkEntity, type Link} from '../database/entities/Link';
+import {selectEntities} from '../database/selectEntities';
 import {HttpError} from '../http/HttpError';
 import {loadDisplayNames} from './displayNames';
 
@@ -15,13 +16,12 @@ export const listActiveLinks = (
   manager: EntityManager,
   accountId: string,
 ): Promise<Link[]> =>
-  manager.find(LinkEntity, {
-    where: [
-      {patientId: accountId, revokedAt: IsNull()},
-      {caregiverId: accountId, revokedAt: IsNull()},
-    ],
-    order: {serialNumber: 'ASC'},
-  });
+  selectEntities(
+    manager,
+    LinkEntity,
+    'WHERE (patient_id = $1 OR caregiver_id = $1) AND revoked_at IS NULL ORDER BY serial_number',
+    [accountId],
+  );
 
 export const addLinkNames = async (
   manager: EntityManager,

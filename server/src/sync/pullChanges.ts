@@ -1,9 +1,10 @@
 import type {CaregiverLink, WireChange} from '@lidwell/core';
-import {In, type EntityManager} from 'typeorm';
+import type {EntityManager} from 'typeorm';
 
 import {addLinkNames, listActiveLinks} from '../caregivers/links';
 import {AccountEntity} from '../database/entities/Account';
 import type {Link} from '../database/entities/Link';
+import {selectEntities} from '../database/selectEntities';
 import {HttpError} from '../http/HttpError';
 import type {ServerContext} from '../ServerContext';
 import {encodeCursor, OWN_FEED_KEY, type Cursor} from './cursor';
@@ -34,9 +35,12 @@ const listFeeds = async (
       .filter(link => link.caregiverId === callerId)
       .map(link => [link.patientId, link.serialNumber]),
   );
-  const owners = await manager.findBy(AccountEntity, {
-    id: In([callerId, ...keysByPatientId.keys()]),
-  });
+  const owners = await selectEntities(
+    manager,
+    AccountEntity,
+    'WHERE id = ANY($1)',
+    [[callerId, ...keysByPatientId.keys()]],
+  );
   return owners
     .map(({id: ownerId, recordVersion: latestVersion}) => {
       const key = keysByPatientId.get(ownerId) ?? OWN_FEED_KEY;

@@ -1,5 +1,6 @@
 import {
   getUtcEpochDay,
+  HORIZON_DAYS,
   pickDosage,
   SLOT_REACH_DAYS,
   sortByEffectiveFrom,
@@ -10,7 +11,7 @@ import {
 import {groupBy} from 'es-toolkit';
 
 import {listRecords} from '../storage/recordRepository';
-import {hasMedicationSlots} from '../storage/slotRepository';
+import {listSlots} from '../storage/slotRepository';
 import type {SqlExecutor} from '../storage/sql';
 
 /** A medication with its latest schedule, which also decides its dosage and `active`. */
@@ -26,7 +27,7 @@ const loadSchedulesByMedication = async (
   );
 
 /** Rule 9: archiving leaves only taken, late, skipped and missed slots, so any slot is history. */
-const hasArchivedHistory = (
+const hasArchivedHistory = async (
   sql: SqlExecutor,
   medication: Medication,
   schedules: readonly Schedule[],
@@ -34,12 +35,11 @@ const hasArchivedHistory = (
   const days = schedules.map(schedule =>
     getUtcEpochDay(schedule.effectiveFrom),
   );
-  return hasMedicationSlots(
-    sql,
-    medication.ownerId,
-    medication.id,
-    toLocalDate(Math.min(...days) - SLOT_REACH_DAYS),
-  );
+  const slots = await listSlots(sql, medication.ownerId, {
+    fromDate: toLocalDate(Math.min(...days) - SLOT_REACH_DAYS),
+    toDate: toLocalDate(Math.max(...days) + HORIZON_DAYS + SLOT_REACH_DAYS),
+  });
+  return slots.some(slot => slot.medicationId === medication.id);
 };
 
 /** Lists medications by name. A deleted one is listed, as archived, if a later sync brought it a dose. */

@@ -64,7 +64,11 @@ export class ReminderScheduler {
     const {store, lifecycle} = this.options;
     this.isStopped = false;
     this.subscriptions.push(
-      store.onCommit(() => void this.reconcile()),
+      store.onCommit(event => {
+        if (event.hasChangedRecordsOrSlots) {
+          void this.reconcile();
+        }
+      }),
       lifecycle.subscribe(isForeground => {
         if (isForeground) {
           void this.reconcile();
@@ -198,7 +202,7 @@ export class ReminderScheduler {
       : null;
   }
 
-  /** Notifies subscribers only of a real change, since every commit causes a run. */
+  /** Notifies subscribers only of a real change, since most runs change nothing. */
   private updateState(update: Partial<ReminderState>): void {
     this.state.setState(state => {
       const nextState = {...state, ...update};

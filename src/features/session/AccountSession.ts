@@ -15,7 +15,6 @@ import {updateProfile} from '../settings/settingsCommands';
 import {getSettings} from '../settings/settingsQueries';
 import type {AccountStore} from '../storage/AccountStore';
 import {defineLocalValue} from '../storage/localValues';
-import {refreshAllSlots} from '../storage/slotRefresh';
 import {pullStateValue, updatePullState} from '../sync/pullState';
 import {ServerSync} from '../sync/ServerSync';
 
@@ -125,10 +124,10 @@ export class AccountSession {
 
   private async refreshForCurrentTime(): Promise<void> {
     try {
-      await this.store.write(async ({sql, now}) => {
-        await refreshAllSlots(sql, now);
+      await this.store.write(async transaction => {
+        await transaction.refreshAllSlots();
         await expireDeclinedTimezone(
-          sql,
+          transaction.sql,
           getPhoneTimezone(this.services.locale),
         );
       });

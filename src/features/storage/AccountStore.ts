@@ -12,7 +12,10 @@ import {
 } from './sql';
 import {StoreTransaction} from './StoreTransaction';
 
-export type CommitEvent = {hasQueuedChanges: boolean};
+export type CommitEvent = Pick<
+  StoreTransaction,
+  'hasQueuedChanges' | 'hasChangedRecordsOrSlots'
+>;
 
 export const getDatabaseName = (ownerId: string): string =>
   `lidwell-${ownerId}.sqlite`;
@@ -65,11 +68,8 @@ export class AccountStore {
   async write<Result>(
     operation: (transaction: StoreTransaction) => Promise<Result>,
   ): Promise<Result> {
-    const {result, hasQueuedChanges} = await this.runOperation(
-      operation,
-      'COMMIT',
-    );
-    this.events.emit('commit', {hasQueuedChanges});
+    const {result, transaction} = await this.runOperation(operation, 'COMMIT');
+    this.events.emit('commit', transaction);
     return result;
   }
 
@@ -105,7 +105,7 @@ export class AccountStore {
         () => operation(transaction),
         finalStatement,
       );
-      return {result, hasQueuedChanges: transaction.hasQueuedChanges};
+      return {result, transaction};
     });
   }
 }

@@ -10,7 +10,7 @@ import {CommandRefusedError} from './CommandRefusedError';
 import {defineLocalValue} from './localValues';
 import {enqueueChanges} from './outboxRepository';
 import {replaceRecords} from './recordRepository';
-import {markSlotsStale, refreshSlots} from './slotRefresh';
+import {listOwnerIds, markSlotsStale, refreshSlots} from './slotRefresh';
 import type {SqlExecutor} from './sql';
 
 // A last timestamp further ahead than this came from a clock that has since been corrected.
@@ -23,6 +23,7 @@ export class StoreTransaction {
   readonly ownerId: string;
   readonly now: Instant;
   hasQueuedChanges = false;
+  hasChangedRecordsOrSlots = false;
 
   constructor(sql: SqlExecutor, ownerId: string, now: Instant) {
     this.sql = sql;
@@ -52,11 +53,32 @@ export class StoreTransaction {
 
   /** Stores the account's own `changes`, queues them for upload in order, and replays the slots that they affect. */
   async saveChanges(changes: readonly Change[]): Promise<void> {
-    await replaceRecords(this.sql, changes);
+    await this.storeChanges(this.ownerId, changes);
     await enqueueChanges(this.sql, changes);
-    await markSlotsStale(this.sql, this.ownerId, changes);
     await refreshSlots(this.sql, this.ownerId, this.now);
     this.hasQueuedChanges ||= changes.length > 0;
+  }
+
+  /** Stores `changes` without queueing them or replaying slots. `replacedChanges` are their previous versions. */
+  async storeChanges(
+    ownerId: string,
+    changes: readonly Change[],
+    replacedChanges: readonly Change[] = [],
+  ): Promise<void> {
+    if (changes.length > 0) {
+      await replaceRecords(this.sql, changes);
+      await markSlotsStale(this.sql, ownerId, [...changes, ...replacedChanges]);
+      this.hasChangedRecordsOrSlots = true;
+    }
+  }
+
+  /** Brings the slots of the account and of each followed patient up to date. */
+  async refreshAllSlots(): Promise<void> {
+    for (const ownerId of await listOwnerIds(this.sql)) {
+      if (await refreshSlots(this.sql, ownerId, this.now)) {
+        this.hasChangedRecordsOrSlots = true;
+      }
+    }
   }
 }
 

@@ -20,28 +20,12 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       rejection_message TEXT,
       UNIQUE (owner_id, type, id)
     )`,
-    `CREATE TABLE dose_slots (
+    `CREATE TABLE slot_days (
       owner_id TEXT NOT NULL,
       date TEXT NOT NULL,
-      medication_id TEXT NOT NULL,
-      time TEXT NOT NULL,
-      timezone TEXT NOT NULL,
-      scheduled_at INTEGER NOT NULL,
-      window_opens_at INTEGER NOT NULL,
-      on_time_until INTEGER NOT NULL,
-      window_closes_at INTEGER NOT NULL,
-      strength TEXT,
-      dose_amount REAL NOT NULL,
-      dose_unit TEXT NOT NULL,
-      compartment INTEGER,
-      lid_event_id TEXT,
-      opened_at INTEGER,
-      opening_received_at INTEGER,
-      mark TEXT,
-      marked_at INTEGER,
-      note TEXT,
-      PRIMARY KEY (owner_id, date, medication_id, time)
-    ) WITHOUT ROWID`,
+      slots TEXT NOT NULL,
+      PRIMARY KEY (owner_id, date)
+    )`,
     `CREATE TABLE replay_states (
       owner_id TEXT PRIMARY KEY,
       horizon_date TEXT,

@@ -121,7 +121,7 @@ export const deleteOwnerData = async (
   sql: SqlExecutor,
   ownerId: string,
 ): Promise<void> => {
-  for (const table of ['records', 'dose_slots', 'replay_states']) {
+  for (const table of ['records', 'slot_days', 'replay_states']) {
     await sql.execute(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
   }
 };

@@ -9,7 +9,7 @@ import {
 
 import {pullStateValue} from '../sync/pullState';
 import {listFactsBetween, listRecords} from './recordRepository';
-import {deleteSlots, listSlots, replaceSlots} from './slotRepository';
+import {applySlotDiff, listSlotsFrom} from './slotRepository';
 import type {SqlExecutor} from './sql';
 
 type ReplayState = {horizonDate: LocalDate | null; staleFrom: Instant | null};
@@ -41,18 +41,18 @@ export const listOwnerIds = async (sql: SqlExecutor): Promise<string[]> => {
   return rows.map(row => row.ownerId);
 };
 
-/** Replays one owner's stale slots and extends them to the horizon of `now`. */
+/** Replays one owner's stale slots and extends them to the horizon of `now`. Returns false if they were current. */
 export const refreshSlots = async (
   sql: SqlExecutor,
   ownerId: string,
   now: Instant,
-): Promise<void> => {
+): Promise<boolean> => {
   const [state] = await sql.execute<ReplayState>(
     'SELECT horizon_date AS horizonDate, stale_from AS staleFrom FROM replay_states WHERE owner_id = ?',
     [ownerId],
   );
   if (!state) {
-    return;
+    return false;
   }
   const source: SlotSource = {
     loadTimingChanges: () => listRecords(sql, ownerId, 'timingChange'),
@@ -60,8 +60,7 @@ export const refreshSlots = async (
     loadLidEvents: since => listFactsBetween(sql, ownerId, 'lidEvent', since),
     loadDoseActions: since =>
       listFactsBetween(sql, ownerId, 'doseAction', since),
-    loadSlots: fromDate =>
-      listSlots(sql, ownerId, {fromDate, toDate: '9999-12-31'}),
+    loadSlots: fromDate => listSlotsFrom(sql, ownerId, fromDate),
     loadHorizonDate: () => Promise.resolve(state.horizonDate),
   };
   // A clock that was reset into the past must not pull the horizon back, which would cancel every reminder.
@@ -72,20 +71,11 @@ export const refreshSlots = async (
     Math.max(now, lastPulledAt ?? now),
   );
   if (diff) {
-    await deleteSlots(sql, diff.deletedSlots);
-    await replaceSlots(sql, diff.upsertedSlots);
+    await applySlotDiff(sql, ownerId, diff);
     await sql.execute(
       'UPDATE replay_states SET horizon_date = ?, stale_from = NULL WHERE owner_id = ?',
       [diff.horizonDate, ownerId],
     );
   }
-};
-
-export const refreshAllSlots = async (
-  sql: SqlExecutor,
-  now: Instant,
-): Promise<void> => {
-  for (const ownerId of await listOwnerIds(sql)) {
-    await refreshSlots(sql, ownerId, now);
-  }
+  return diff !== null;
 };

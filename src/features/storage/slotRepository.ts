@@ -1,5 +1,7 @@
 import {
+  compareSlots,
   getUtcEpochDay,
+  isSlotPending,
   parseSlotId,
   SLOT_REACH_DAYS,
   toLocalDate,
@@ -7,107 +9,80 @@ import {
   type DoseSlot,
   type Instant,
   type LocalDate,
+  type SlotDiff,
 } from '@lidwell/core';
-import {snakeCase} from 'es-toolkit';
+import {groupBy, uniq} from 'es-toolkit';
 
+import {decodeDaySlots, encodeDaySlots} from './slotEncoding';
 import {replaceRows, type SqlExecutor} from './sql';
 
-const SLOT_FIELDS = [
-  'ownerId',
-  'date',
-  'medicationId',
-  'time',
-  'timezone',
-  'scheduledAt',
-  'windowOpensAt',
-  'onTimeUntil',
-  'windowClosesAt',
-  'strength',
-  'doseAmount',
-  'doseUnit',
-  'compartment',
-  'lidEventId',
-  'openedAt',
-  'openingReceivedAt',
-  'mark',
-  'markedAt',
-  'note',
-] as const satisfies readonly (keyof DoseSlot)[];
+// A row holds all slots of one date. Slots are always read by date, and passing each
+// value to and from SQLite separately costs several times as much as replaying them.
 
-const SELECT_OWNER_SLOTS = `
-  SELECT medication_id || '/' || date || '/' || time AS id,
-    ${SLOT_FIELDS.map(field => `${snakeCase(field)} AS ${field}`).join(', ')}
-  FROM dose_slots WHERE owner_id = ?`;
-
-const SLOT_ORDER = 'ORDER BY scheduled_at, id';
-
-export const listSlots = (
+/** Ordered by `scheduledAt`, then id. */
+export const listSlots = async (
   sql: SqlExecutor,
   ownerId: string,
   {fromDate, toDate}: DateRange,
+): Promise<DoseSlot[]> => {
+  const rows = await sql.execute<{date: LocalDate; slots: string}>(
+    'SELECT date, slots FROM slot_days WHERE owner_id = ? AND date BETWEEN ? AND ?',
+    [ownerId, fromDate, toDate],
+  );
+  return rows
+    .flatMap(row => decodeDaySlots(row.slots, ownerId, row.date))
+    .sort(compareSlots);
+};
+
+export const listSlotsFrom = (
+  sql: SqlExecutor,
+  ownerId: string,
+  fromDate: LocalDate,
 ): Promise<DoseSlot[]> =>
-  sql.execute(`${SELECT_OWNER_SLOTS} AND date BETWEEN ? AND ? ${SLOT_ORDER}`, [
-    ownerId,
-    fromDate,
-    toDate,
-  ]);
+  listSlots(sql, ownerId, {fromDate, toDate: '9999-12-31'});
 
 /** Lists the slots that are upcoming or due at `now`. */
-export const listPendingSlots = (
+export const listPendingSlots = async (
   sql: SqlExecutor,
   ownerId: string,
   now: Instant,
-): Promise<DoseSlot[]> =>
-  sql.execute(
-    `${SELECT_OWNER_SLOTS} AND date >= ? AND window_closes_at >= ? AND mark IS NULL AND opened_at IS NULL ${SLOT_ORDER}`,
-    [ownerId, toLocalDate(getUtcEpochDay(now) - SLOT_REACH_DAYS), now],
+): Promise<DoseSlot[]> => {
+  const slots = await listSlotsFrom(
+    sql,
+    ownerId,
+    toLocalDate(getUtcEpochDay(now) - SLOT_REACH_DAYS),
   );
+  return slots.filter(slot => isSlotPending(slot, now));
+};
 
 export const findSlot = async (
   sql: SqlExecutor,
   ownerId: string,
   slotId: string,
-): Promise<DoseSlot | null> => {
-  const {medicationId, date, time} = parseSlotId(slotId);
-  const [slot] = await sql.execute<DoseSlot>(
-    `${SELECT_OWNER_SLOTS} AND date = ? AND medication_id = ? AND time = ?`,
-    [ownerId, date, medicationId, time],
-  );
-  return slot ?? null;
+): Promise<DoseSlot | undefined> => {
+  const {date} = parseSlotId(slotId);
+  const slots = await listSlots(sql, ownerId, {fromDate: date, toDate: date});
+  return slots.find(slot => slot.id === slotId);
 };
 
-export const hasMedicationSlots = async (
+/** Rewrites each date on which a slot changed. */
+export const applySlotDiff = (
   sql: SqlExecutor,
   ownerId: string,
-  medicationId: string,
-  fromDate: LocalDate,
-): Promise<boolean> => {
-  const rows = await sql.execute(
-    'SELECT 1 FROM dose_slots WHERE owner_id = ? AND date >= ? AND medication_id = ? LIMIT 1',
-    [ownerId, fromDate, medicationId],
-  );
-  return rows.length > 0;
-};
-
-export const replaceSlots = (
-  sql: SqlExecutor,
-  slots: readonly DoseSlot[],
-): Promise<void> =>
-  replaceRows(
-    sql,
-    'dose_slots',
-    SLOT_FIELDS.map(field => snakeCase(field)),
-    slots.map(slot => SLOT_FIELDS.map(field => slot[field])),
-  );
-
-export const deleteSlots = async (
-  sql: SqlExecutor,
-  slots: readonly DoseSlot[],
+  diff: SlotDiff,
 ): Promise<void> => {
-  for (const {ownerId, date, medicationId, time} of slots) {
-    await sql.execute(
-      'DELETE FROM dose_slots WHERE owner_id = ? AND date = ? AND medication_id = ? AND time = ?',
-      [ownerId, date, medicationId, time],
-    );
-  }
+  const changedDates = uniq(
+    [...diff.upsertedSlots, ...diff.deletedSlots].map(slot => slot.date),
+  );
+  const slotsByDate = groupBy(diff.replayedSlots, slot => slot.date);
+  return replaceRows(
+    sql,
+    'slot_days',
+    ['owner_id', 'date', 'slots'],
+    changedDates.map(date => [
+      ownerId,
+      date,
+      encodeDaySlots((slotsByDate[date] ?? []).sort(compareSlots)),
+    ]),
+  );
 };

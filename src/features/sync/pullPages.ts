@@ -11,23 +11,16 @@ import {clamp, groupBy, isEqual, keyBy} from 'es-toolkit';
 import type {ApiClient} from '../api/client';
 import {pullChanges} from '../api/syncRequests';
 import type {AccountStore} from '../storage/AccountStore';
-import {
-  deleteOwnerData,
-  listRecordsByIds,
-  replaceRecords,
-} from '../storage/recordRepository';
-import {
-  listOwnerIds,
-  markSlotsStale,
-  refreshAllSlots,
-} from '../storage/slotRefresh';
-import type {SqlExecutor} from '../storage/sql';
+import {deleteOwnerData, listRecordsByIds} from '../storage/recordRepository';
+import {listOwnerIds} from '../storage/slotRefresh';
 import type {StoreTransaction} from '../storage/StoreTransaction';
 import {pullStateValue, updatePullState} from './pullState';
 
+type FetchedPage = PullResponse & {serverClockOffsetMs: number};
+
 /** Merges pulled records of one owner and type. A newer local version stays, and is still in the outbox. */
 const mergeRecordGroup = async (
-  sql: SqlExecutor,
+  transaction: StoreTransaction,
   pulledChanges: readonly Change[],
   serverTime: Instant,
 ): Promise<void> => {
@@ -38,7 +31,7 @@ const mergeRecordGroup = async (
   const {type} = firstChange;
   const {ownerId} = firstChange.record;
   const localRecords = await listRecordsByIds(
-    sql,
+    transaction.sql,
     ownerId,
     type,
     pulledChanges.map(change => change.record.id),
@@ -63,8 +56,7 @@ const mergeRecordGroup = async (
       replacedVersions.push(localChange);
     }
   }
-  await replaceRecords(sql, newVersions);
-  await markSlotsStale(sql, ownerId, [...newVersions, ...replacedVersions]);
+  await transaction.storeChanges(ownerId, newVersions, replacedVersions);
 };
 
 /** Erases each patient that the account no longer follows, and drops each stored link that is not in `activeLinks`. */
@@ -89,22 +81,20 @@ export const removeEndedLinks = async (
 
 const applyPage = async (
   transaction: StoreTransaction,
-  page: PullResponse,
-  serverClockOffsetMs: number,
+  page: FetchedPage,
 ): Promise<void> => {
-  const {sql, now} = transaction;
-  const {cursor, links, serverTime} = page;
+  const {sql} = transaction;
+  const {cursor, links, serverTime, serverClockOffsetMs} = page;
   for (const changes of Object.values(
     groupBy(page.changes, ({type, record}) => `${record.ownerId}/${type}`),
   )) {
-    await mergeRecordGroup(sql, changes, serverTime);
+    await mergeRecordGroup(transaction, changes, serverTime);
   }
   await removeEndedLinks(transaction, links);
   if (page.more) {
     // Replaying half a history would show false misses, so slots and new links wait for the last page.
     await updatePullState(sql, {cursor});
   } else {
-    await refreshAllSlots(sql, now);
     await pullStateValue.write(sql, {
       cursor,
       links,
@@ -112,6 +102,7 @@ const applyPage = async (
       lastPulledAt: serverTime,
       serverClockOffsetMs,
     });
+    await transaction.refreshAllSlots();
   }
 };
 
@@ -129,21 +120,27 @@ export const pullPages = async (
   signal: AbortSignal,
   onPage: (changeCount: number) => void,
 ): Promise<void> => {
-  let {cursor} = await store.read(sql => pullStateValue.read(sql));
-  let hasMorePages = true;
-  while (hasMorePages) {
+  const fetchPage = async (cursor: string | null): Promise<FetchedPage> => {
     const sentAt = store.clock.now();
     const page = await pullChanges(client, cursor, signal);
-    const serverClockOffsetMs = estimateClockOffset(
-      page.serverTime,
-      sentAt,
-      store.clock.now(),
-    );
     onPage(page.changes.length);
-    await store.write(transaction =>
-      applyPage(transaction, page, serverClockOffsetMs),
-    );
-    cursor = page.cursor;
-    hasMorePages = page.more;
+    return {
+      ...page,
+      serverClockOffsetMs: estimateClockOffset(
+        page.serverTime,
+        sentAt,
+        store.clock.now(),
+      ),
+    };
+  };
+  const storePage = (page: FetchedPage) =>
+    store.write(transaction => applyPage(transaction, page));
+
+  const {cursor} = await store.read(sql => pullStateValue.read(sql));
+  let page = await fetchPage(cursor);
+  while (page.more) {
+    // The next page downloads while this one is stored.
+    [page] = await Promise.all([fetchPage(page.cursor), storePage(page)]);
   }
+  await storePage(page);
 };
