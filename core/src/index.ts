@@ -1,4 +1,5 @@
 export * from './doses/adherence';
+export * from './doses/changeScope';
 export * from './doses/incrementalReplay';
 export {canMarkSlot, canUndoSlot} from './doses/markRules';
 export {

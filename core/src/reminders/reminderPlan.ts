@@ -1,3 +1,5 @@
+import {groupBy} from 'es-toolkit';
+
 import {compareSlots, isSlotResolved, type DoseSlot} from '../doses/slot';
 import type {ReminderSettings} from '../records/mutableRecords';
 import {MINUTE_MS} from '../time/durations';
@@ -44,14 +46,22 @@ const listFutureReminders = (
   const unresolvedSlots = slots
     .filter(slot => !isSlotResolved(slot))
     .sort(compareSlots);
-  for (const slot of unresolvedSlots) {
-    listReminderInstants(slot, settings).forEach((at, index) => {
+  // Slots with the same time and window have the same reminders.
+  const slotGroups = groupBy(
+    unresolvedSlots,
+    slot => `${slot.scheduledAt}/${slot.windowClosesAt}`,
+  );
+  for (const slotGroup of Object.values(slotGroups) as [
+    DoseSlot,
+    ...DoseSlot[],
+  ][]) {
+    listReminderInstants(slotGroup[0], settings).forEach((at, index) => {
       const reminder = remindersByInstant.get(at) ?? {
         at,
         slots: [],
         includesFirstReminder: false,
       };
-      reminder.slots.push(slot);
+      reminder.slots.push(...slotGroup);
       reminder.includesFirstReminder ||= index === 0;
       remindersByInstant.set(at, reminder);
     });
