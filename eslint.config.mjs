@@ -60,7 +60,12 @@ export default defineConfig(
     files: TEST_FILES,
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: {
-      globals: {...globals.node, ...globals.jest, ...globals.browser},
+      globals: {
+        ...globals.node,
+        ...globals.jest,
+        ...globals.browser,
+        NodeJS: 'readonly',
+      },
     },
     // tsc does not check tests, so the linter reports their undefined names.
     rules: {
@@ -74,7 +79,10 @@ export default defineConfig(
   },
   {files: ['**/*.{js,cjs,mjs}'], languageOptions: {globals: globals.node}},
   // Stand-ins implement asynchronous interfaces with synchronous code.
-  {files: ['dev/**'], rules: {'@typescript-eslint/require-await': 'off'}},
+  {
+    files: ['dev/**', 'bench/**'],
+    rules: {'@typescript-eslint/require-await': 'off'},
+  },
   {rules: {curly: 'error', eqeqeq: 'error'}},
   restrictImports(['index.js', 'App.tsx'], []),
   restrictImports(['server/**'], ['src/app', 'src/features']),

@@ -2,6 +2,7 @@ import {
   addMedication,
   getButton,
   getDoseRow,
+  getTab,
   getTextField,
 } from './support/appSteps';
 import {expect, test} from './support/fixtures';
@@ -104,6 +105,20 @@ test("Today lists last night's dose until its window closes", async ({
 
   await bench.setClock('02:01');
   await expect(getButton(bench.phone, /Yesterday/)).toHaveCount(0);
+});
+
+test('History qualifies a miss that is awaiting sync', async ({bench}) => {
+  await bench.pillboxPanel.setControl('In range', false);
+  await bench.setClock('12:00');
+
+  await getTab(bench.phone, 'History').click();
+
+  await expect(
+    getText(
+      bench.phone,
+      '1 missed dose is awaiting sync, and may have been taken',
+    ),
+  ).toBeVisible();
 });
 
 test('statuses catch up after the app was suspended', async ({bench}) => {

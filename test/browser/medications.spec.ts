@@ -65,6 +65,16 @@ test.describe('a new medication', () => {
     ).toBeVisible();
   });
 
+  test('updates its next dose when that time passes', async ({bench}) => {
+    await getText(bench.phone, 'Next dose: today at 08:00').waitFor();
+
+    await bench.setClock('08:01');
+
+    await expect(
+      getText(bench.phone, 'Next dose: tomorrow at 08:00'),
+    ).toBeVisible();
+  });
+
   test('asks before it is discarded', async ({bench: {phone}}) => {
     await goBack(phone);
     await getSheetButton(phone, 'Keep editing').click();

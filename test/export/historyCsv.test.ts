@@ -18,7 +18,7 @@ import {createTestStore} from '../support/createTestStore';
 
 const NOW = getInstant('12:30');
 
-const exportRecords = async recordsByType => {
+const exportRecords = async (recordsByType, pillboxSync = null) => {
   const {store, clock} = await createTestStore();
   clock.jumpTo(NOW);
   const changes = Object.entries({
@@ -27,7 +27,7 @@ const exportRecords = async recordsByType => {
     ...recordsByType,
   }).flatMap(([type, records]) => records.map(record => ({type, record})));
   await store.write(transaction => transaction.saveChanges(changes));
-  const {content} = await createHistoryCsv(store, () => {});
+  const {content} = await createHistoryCsv(store, pillboxSync, () => {});
   return {store, content, rows: parse(content, {bom: true, columns: true})};
 };
 
@@ -112,6 +112,14 @@ test('an opening of unknown time has no time', async () => {
   expect(rows).toMatchObject([
     {Date: MONDAY, Time: '', Status: 'Opening, time unknown'},
   ]);
+});
+
+test('a miss that the box has not confirmed says so', async () => {
+  const {rows} = await exportRecords(
+    {},
+    {isConnected: false, lastSeenAt: getInstant('07:00')},
+  );
+  expect(rows[0].Status).toBe('Missed (awaiting sync)');
 });
 
 test('an empty account exports no rows', async () => {

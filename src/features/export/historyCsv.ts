@@ -1,113 +1,31 @@
 import {
   addDays,
   getLocalDate,
-  getSlotStatus,
   getTimingAt,
-  getWallTime,
   SLOT_REACH_DAYS,
   toEpochDay,
   type DateRange,
   type Instant,
-  type LidEvent,
   type LocalDate,
+  type PillboxSyncState,
 } from '@lidwell/core';
 import {range as createRange} from 'es-toolkit';
 import Papa from 'papaparse';
 
-import {loadDoseLog, type Dose, type DoseLog} from '../doses/doseQueries';
+import type {SharedFile} from '../../app/services';
+import {loadDoseLog} from '../doses/doseQueries';
 import {i18n} from '../localisation/i18n';
 import {getSettings} from '../settings/settingsQueries';
-import type {AccountStore} from '../storage/AccountStore';
+import {AccountStore} from '../storage/AccountStore';
 import {findHistoryStart, listRecords} from '../storage/recordRepository';
-import type {SharedFile} from '../../app/services';
+import {COLUMNS, createRows} from './historyRows';
 
-const COLUMNS = [
-  'date',
-  'time',
-  'timezone',
-  'medication',
-  'strength',
-  'amount',
-  'unit',
-  'compartment',
-  'status',
-  'openedAt',
-  'markedAt',
-  'note',
-] as const;
 const DAYS_PER_BATCH = 60;
 const LINE_BREAK = '\r\n';
 // Excel reads a file without a byte order mark in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa's default pattern misses a formula that spans lines.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
-
-type CsvRow = Partial<
-  Record<(typeof COLUMNS)[number], string | number | null>
-> & {instant: Instant};
-
-const formatLocalDateTime = (
-  instant: Instant | null,
-  timezone: string,
-): string | null =>
-  instant === null
-    ? null
-    : `${getLocalDate(instant, timezone)} ${getWallTime(instant, timezone)}`;
-
-const createDoseRow = (dose: Dose, status: string): CsvRow => ({
-  instant: dose.scheduledAt,
-  date: dose.date,
-  time: getWallTime(dose.scheduledAt, dose.timezone),
-  timezone: dose.timezone,
-  medication: dose.name,
-  strength: dose.strength,
-  amount: dose.doseAmount,
-  unit: dose.doseUnit,
-  compartment: dose.compartment,
-  status,
-  openedAt: formatLocalDateTime(dose.openedAt, dose.timezone),
-  markedAt: formatLocalDateTime(dose.markedAt, dose.timezone),
-  note: dose.note,
-});
-
-const createOpeningRow = (
-  opening: LidEvent,
-  timezone: string,
-  status: string,
-): CsvRow => ({
-  instant: opening.openedAt,
-  date: getLocalDate(opening.openedAt, timezone),
-  time: opening.timeUnknown ? null : getWallTime(opening.openedAt, timezone),
-  timezone,
-  compartment: opening.compartment,
-  status,
-  openedAt: opening.timeUnknown
-    ? null
-    : formatLocalDateTime(opening.openedAt, timezone),
-});
-
-const createRows = (
-  log: DoseLog,
-  getTimezoneAt: (instant: Instant) => string,
-  now: Instant,
-): CsvRow[] => {
-  const statusLabels = i18n.t('doses:status', {returnObjects: true});
-  const openingLabels = i18n.t('doses:opening', {returnObjects: true});
-  return [
-    ...log.doses.map(dose =>
-      createDoseRow(dose, statusLabels[getSlotStatus(dose, now)]),
-    ),
-    ...log.unscheduledOpenings.map(opening =>
-      createOpeningRow(
-        opening,
-        getTimezoneAt(opening.openedAt),
-        opening.timeUnknown
-          ? openingLabels.timeUnknown
-          : openingLabels.unscheduled,
-      ),
-    ),
-  ].sort((first, second) => first.instant - second.instant);
-};
 
 const splitIntoBatches = (
   firstDate: LocalDate,
@@ -123,6 +41,7 @@ const splitIntoBatches = (
 /** Exports every slot through today and every unscheduled opening. Reading in batches keeps the store responsive. */
 export const createHistoryCsv = async (
   store: AccountStore,
+  pillboxSync: PillboxSyncState | null,
   onProgress: (fraction: number) => void,
 ): Promise<SharedFile> => {
   const {ownerId} = store;
@@ -147,8 +66,7 @@ export const createHistoryCsv = async (
   for (const [index, range] of batches.entries()) {
     const rows = createRows(
       await store.read(sql => loadDoseLog(sql, ownerId, range, timezone)),
-      getTimezoneAt,
-      now,
+      {now, pillboxSync, getTimezoneAt},
     );
     if (rows.length > 0) {
       blocks.push(

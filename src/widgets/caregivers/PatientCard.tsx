@@ -13,6 +13,7 @@ import {Icon} from '../../shared/ui/Icon';
 import {IconLine} from '../../shared/ui/IconLine';
 import {Column, Row} from '../../shared/ui/layout';
 import {Touchable} from '../../shared/ui/Touchable';
+import {UnconfirmedMissesLine} from '../doses/UnconfirmedMissesLine';
 import {LastOpeningLine} from '../today/LastOpeningLine';
 import {DataAgeLines} from './DataAgeLines';
 
@@ -20,7 +21,8 @@ export const PatientCard = () => {
   const {t} = useTranslation();
   const navigation = useMainNavigation();
   const {ownerId, profile, device, now, today} = usePatient();
-  const counts = countStatuses(useDayLogQuery(today).data?.doses ?? [], now);
+  const doses = useDayLogQuery(today).data?.doses ?? [];
+  const counts = countStatuses(doses, now);
   return (
     <Touchable onPress={() => navigation.navigate('Patient', {ownerId})}>
       <Card>
@@ -43,6 +45,7 @@ export const PatientCard = () => {
               text={t('caregivers:missedToday', {count: counts.missed})}
             />
           )}
+          <UnconfirmedMissesLine slots={doses} />
           {device && isBatteryLow(device) && (
             <IconLine
               icon="batteryLow"

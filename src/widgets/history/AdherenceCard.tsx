@@ -6,6 +6,7 @@ import {formatPercentage} from '../../features/localisation/formatters';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
 import {Column} from '../../shared/ui/layout';
+import {UnconfirmedMissesLine} from '../doses/UnconfirmedMissesLine';
 import {AdherenceChart} from './AdherenceChart';
 
 type AdherenceCardProps = {
@@ -14,7 +15,7 @@ type AdherenceCardProps = {
 };
 
 export const AdherenceCard = ({
-  summary: {adherence, counts, days},
+  summary: {adherence, counts, days, missedDoses},
   onSelectDay,
 }: AdherenceCardProps) => {
   const {t} = useTranslation();
@@ -34,6 +35,7 @@ export const AdherenceCard = ({
           {adherence === null ? t('history:empty') : countsText}
         </AppText>
       </Column>
+      <UnconfirmedMissesLine slots={missedDoses} />
       <AdherenceChart days={days} onSelectDay={onSelectDay} />
     </Card>
   );

@@ -4,9 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useDayLogQuery} from '../../features/doses/doseHooks';
 import {formatPercentage} from '../../features/localisation/formatters';
 import {usePatient} from '../../features/patient/patientContext';
-import {Notice} from '../../shared/ui/Notice';
+import {AppText} from '../../shared/ui/AppText';
+import {Card} from '../../shared/ui/Card';
 import {DayDoses} from '../doses/DayDoses';
 import {OpeningsCard} from '../doses/OpeningsCard';
+import {UnconfirmedMissesLine} from '../doses/UnconfirmedMissesLine';
 import {QueryContent} from '../feedback/QueryContent';
 
 export const DayView = ({date}: {date: LocalDate}) => {
@@ -17,14 +19,16 @@ export const DayView = ({date}: {date: LocalDate}) => {
     <QueryContent query={logQuery}>
       {({doses, unscheduledOpenings}) => (
         <>
-          <Notice
-            icon="chartColumn"
-            message={t('history:dayAdherence', {
-              percentage: formatPercentage(
-                calculateAdherence(countStatuses(doses, now)),
-              ),
-            })}
-          />
+          <Card>
+            <AppText variant="strong" color="primary">
+              {t('history:dayAdherence', {
+                percentage: formatPercentage(
+                  calculateAdherence(countStatuses(doses, now)),
+                ),
+              })}
+            </AppText>
+            <UnconfirmedMissesLine slots={doses} />
+          </Card>
           <DayDoses date={date} doses={doses} />
           <OpeningsCard openings={unscheduledOpenings} />
         </>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {createHistoryCsv} from '../../features/export/historyCsv';
 import {useCommand} from '../../features/forms/useCommand';
+import {usePatient} from '../../features/patient/patientContext';
 import {useServices, useSession} from '../../features/session/sessionContext';
 import {ListRow} from '../../shared/ui/ListRow';
 import {showErrorToast} from '../feedback/ErrorNotice';
@@ -10,12 +11,13 @@ import {showErrorToast} from '../feedback/ErrorNotice';
 export const ExportRow = () => {
   const {t} = useTranslation();
   const {store} = useSession();
+  const {pillboxSync} = usePatient();
   const {shareFile} = useServices();
   const [progress, setProgress] = useState(0);
   const exportHistory = useCommand(
     async () => {
       setProgress(0);
-      await shareFile(await createHistoryCsv(store, setProgress));
+      await shareFile(await createHistoryCsv(store, pillboxSync, setProgress));
     },
     {isRepeatable: true, onError: showErrorToast},
   );

@@ -1,3 +1,4 @@
+import {isAwaitingSync} from '@lidwell/core';
 import {upperFirst} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
@@ -11,21 +12,27 @@ import {LastOpeningLine} from './LastOpeningLine';
 
 export const NextDoseCard = ({log}: {log: DoseLog}) => {
   const {t} = useTranslation();
-  const {now} = usePatient();
+  const {now, pillboxSync} = usePatient();
   const {formatDateTime} = useTimeFormat();
   const nextDoses = listNextDoses(log, now);
-  const scheduledAt = nextDoses[0]?.scheduledAt;
+  const [nextDose] = nextDoses;
   return (
     <Card>
-      {scheduledAt === undefined ? (
+      {nextDose === undefined ? (
         <AppText variant="heading">{t('today:noNextDose')}</AppText>
       ) : (
         <Column accessible gap="xs">
           <AppText variant="label" color="primary">
-            {t(scheduledAt > now ? 'today:nextDose' : 'today:notRecordedYet')}
+            {t(
+              nextDose.scheduledAt > now
+                ? 'today:nextDose'
+                : 'today:notRecordedYet',
+            )}
+            {isAwaitingSync(nextDose, now, pillboxSync) &&
+              `, ${t('doses:awaitingSync')}`}
           </AppText>
           <AppText variant="title">
-            {upperFirst(formatDateTime(scheduledAt))}
+            {upperFirst(formatDateTime(nextDose.scheduledAt))}
           </AppText>
           <AppText>
             {nextDoses
