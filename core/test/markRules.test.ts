@@ -89,6 +89,16 @@ describe('rule 14: undo', () => {
     expect(canUndoSlot(slot, getInstant('11:00', 15))).toBe(true);
   });
 
+  test('the period of a slot with a mark and an opening starts at the mark', () => {
+    const [slot] = replayDate({
+      lidEvents: [
+        buildLidEvent(getInstant('07:50'), {receivedAt: getInstant('12:00')}),
+      ],
+      doseActions: [buildDoseAction({at: getInstant('08:00')})],
+    });
+    expect(canUndoSlot(slot, getInstant('09:00', 12))).toBe(false);
+  });
+
   test('unmark removes an upcoming slot that the schedule no longer names', () => {
     expect(replayTimes(buildUndoneSkip({times: ['08:00']}))).toEqual(['08:00']);
   });

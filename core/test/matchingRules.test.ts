@@ -28,6 +28,17 @@ describe('rule 10: matching', () => {
     });
   });
 
+  test('of two slots at one instant, an opening resolves the one with the lower id', () => {
+    // Daylight saving moves 02:30 to 03:30 on this date.
+    const facts = {
+      schedules: [buildSchedule({times: ['03:30', '02:30']})],
+      lidEvents: [buildLidEvent(Date.parse('2027-03-14T03:30-04:00'))],
+    };
+    expect(
+      replayDate(facts, '2027-03-14').filter(slot => slot.openedAt !== null),
+    ).toMatchObject([{time: '02:30'}]);
+  });
+
   test('an opening passes over a slot that is already resolved', () => {
     expect(
       replayOpenings(['09:55'], {
@@ -91,6 +102,10 @@ describe('rule 11: opening again is not the next dose', () => {
       expect(replayOpenings(['09:30', time])['10:00']).toBe(status);
     },
   );
+
+  test('an unscheduled opening does not start the interval', () => {
+    expect(replayOpenings(['06:58', '07:01'])['08:00']).toBe('taken');
+  });
 
   test('the interval counts from the matched opening and not from an ignored one', () => {
     expect(replayOpenings(['09:30', '09:33', '09:36'])['10:00']).toBe('taken');

@@ -13,6 +13,14 @@ const buildEdit = (time, overrides) => [
   buildSchedule({effectiveFrom: getInstant(time), ...overrides}),
 ];
 
+test('at one instant, saves replay by id', () => {
+  const schedules = [
+    buildSchedule({id: 'b', doseAmount: 2}),
+    buildSchedule({id: 'a', doseAmount: 1}),
+  ];
+  expect(replayDate({schedules})[0].doseAmount).toBe(2);
+});
+
 describe('rule 5: saving a schedule', () => {
   test('removes an upcoming slot that it no longer names', () => {
     expect(
@@ -37,6 +45,14 @@ describe('rule 5: saving a schedule', () => {
       dosage,
       dosage,
     ]);
+  });
+
+  test('gives its dosage to a due slot that it no longer names', () => {
+    const schedules = buildEdit('07:30', {times: ['20:00'], compartment: 3});
+    expect(replayDate({schedules})[0]).toMatchObject({
+      time: '08:00',
+      compartment: 3,
+    });
   });
 
   test('leaves a missed slot its amount', () => {
@@ -90,6 +106,14 @@ describe('rule 6: moving a dose does not add one', () => {
     expect(replayTimes(facts)).toEqual(['08:00', '21:00']);
   });
 
+  test('a slot that was marked taken uses capacity', () => {
+    const facts = {
+      schedules: buildEdit('08:20', {times: ['09:00', '21:00']}),
+      doseActions: [buildDoseAction({kind: 'taken', note: 'Away'})],
+    };
+    expect(replayTimes(facts)).toEqual(['08:00', '21:00']);
+  });
+
   test('a skipped slot uses no capacity', () => {
     const facts = {
       schedules: buildEdit('08:20', {times: ['09:00', '21:00']}),
@@ -103,6 +127,12 @@ describe('rule 7: archiving', () => {
   test('removes due and upcoming slots', () => {
     expect(
       replayTimes({schedules: buildEdit('08:30', {active: false})}),
+    ).toEqual([]);
+  });
+
+  test('removes a due slot at the last instant of its window', () => {
+    expect(
+      replayTimes({schedules: buildEdit('11:00', {active: false})}),
     ).toEqual([]);
   });
 
@@ -125,6 +155,12 @@ describe('rule 8: timing changes', () => {
         timingChanges: buildZoneChange('07:30', 'America/Chicago'),
       }),
     ).toEqual([getInstant('08:00'), getInstant('21:00')]);
+  });
+
+  test('a slot whose new time equals the instant of the change is moved', () => {
+    expect(
+      listInstants({timingChanges: buildZoneChange('15:00', 'Europe/London')}),
+    ).toEqual([getInstant('08:00'), getInstant('15:00')]);
   });
 
   test('a stranded slot keeps its instant', () => {

@@ -106,6 +106,18 @@ describe('rule 17: the notification cap', () => {
     ).toBe(20);
   });
 
+  test('a repeat that would be the 22nd notification is omitted', () => {
+    const plan = planReminders(
+      slots,
+      DEFAULT_REMINDER_SETTINGS,
+      getInstant('08:15'),
+    );
+    expect(plan.doseReminders.slice(20, 22).map(({at}) => at)).toEqual([
+      getInstant('20:15'),
+      getInstant('08:00', 12),
+    ]);
+  });
+
   test('the notice comes last', () => {
     expect(openAppNoticeAt).toBeGreaterThan(doseReminders.at(-1).at);
   });

@@ -51,6 +51,26 @@ describe('rule 1: slot dates', () => {
     },
   );
 
+  test('a later zone does not hold before the earliest one', () => {
+    const timingChanges = [
+      buildTimingChange({effectiveFrom: getInstant('12:00', 20)}),
+      buildTimingChange({
+        effectiveFrom: getInstant('12:00', 21),
+        timezone: 'America/Chicago',
+      }),
+    ];
+    const [slot] = replayFacts(
+      {
+        timingChanges,
+        schedules: [buildSchedule({times: ['08:00']})],
+        lidEvents: [],
+        doseActions: [],
+      },
+      MONDAY,
+    );
+    expect(slot.scheduledAt).toBe(getInstant('08:00'));
+  });
+
   test('the earliest zone holds before its own instant', () => {
     const timingChanges = [
       buildTimingChange({effectiveFrom: getInstant('12:00', 20)}),

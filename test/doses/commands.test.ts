@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {getSlotStatus, medicationFormSchema} from '@lidwell/core';
 
 import {
@@ -11,6 +13,7 @@ import {
 } from '../../core/test/builders';
 import {getSlotId, MONDAY, TUESDAY} from '../../core/test/replayHelpers';
 import {markSlots, undoSlots} from '../../src/features/doses/doseCommands';
+import {loadDoseLog} from '../../src/features/doses/doseQueries';
 import {
   archiveMedication,
   deleteMedication,
@@ -73,6 +76,22 @@ describe('rule 5: a due dose that an edit drops', () => {
   );
 });
 
+describe('rule 5: an edit with skipDroppedSlots', () => {
+  test('removes an upcoming dose without skipping it', async () => {
+    await runCommand(saveMedication, buildEdit({times: ['20:00']}, true));
+    expect(await readStatuses()).toEqual(['20:00 upcoming']);
+  });
+
+  test("does not skip another medication's due dose", async () => {
+    clock.jumpTo(getInstant('07:30'));
+    await runCommand(saveMedication, {
+      ...buildEdit({name: 'Ramipril', times: ['20:00']}, true),
+      medicationId: randomUUID(),
+    });
+    expect(await readStatuses()).toEqual(['08:00 due', '20:00 upcoming']);
+  });
+});
+
 test('rule 7: saving an archived medication leaves it archived', async () => {
   await runCommand(archiveMedication, MEDICATION_ID);
   await runCommand(saveMedication, buildEdit({name: 'Glucophage'}));
@@ -114,11 +133,33 @@ describe('rule 9: delete', () => {
   });
 });
 
+test("rule 12: an opening that the previous date's slot holds is not unscheduled", async () => {
+  await runCommand(saveMedication, buildEdit({times: ['23:30']}));
+  await saveRecord('lidEvent', buildLidEvent(getInstant('00:10', 12)));
+  const log = await store.read(sql =>
+    loadDoseLog(
+      sql,
+      OWNER_ID,
+      {fromDate: TUESDAY, toDate: TUESDAY},
+      'America/New_York',
+    ),
+  );
+  expect(log.unscheduledOpenings).toEqual([]);
+});
+
 test('rule 13: a resolved slot refuses a mark', async () => {
   await saveRecord('lidEvent', buildLidEvent(getInstant('08:05')));
   await expect(skipSlot(getSlotId('08:00'))).rejects.toMatchObject({
     reason: 'slotAlreadyResolved',
   });
+});
+
+test('rule 14: undo on a slot with a mark and an opening clears the mark', async () => {
+  clock.jumpTo(getInstant('08:30'));
+  await skipSlot(getSlotId('08:00'));
+  await saveRecord('lidEvent', buildLidEvent(getInstant('08:05')));
+  await runCommand(undoSlots, [getSlotId('08:00')]);
+  expect(await readStatuses()).toEqual(['08:00 taken']);
 });
 
 test('actions in one millisecond get increasing timestamps', async () => {
