@@ -15,7 +15,6 @@ export {SLOT_REACH_DAYS} from './doses/SlotCalendar';
 export * from './doses/timing';
 export {findHalvedGaps, type DoseGap} from './doses/timingRules';
 export * from './forms/formSchemas';
-export {normalizeCode} from './forms/textInput';
 export * from './records/changes';
 export * from './records/facts';
 export * from './records/fields';

@@ -57,6 +57,15 @@ describe('rule 16: reminders', () => {
     ]);
   });
 
+  test('a dose added after its only reminder is reminded at its own time', () => {
+    const schedules = [
+      buildSchedule({times: ['08:00'], effectiveFrom: getInstant('07:55')}),
+    ];
+    expect(
+      listReminderTimes({schedules}, {leadMinutes: 10, repeatMinutes: 0}),
+    ).toEqual(['08:00']);
+  });
+
   test('a resolved slot is not reminded', () => {
     expect(
       listReminderTimes({lidEvents: [buildLidEvent(getInstant('07:30'))]}),

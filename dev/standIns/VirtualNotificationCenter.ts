@@ -16,7 +16,7 @@ import type {CancelTimer, Clock} from '../../src/shared/clock';
 import type {VirtualSystem} from './VirtualSystem';
 
 const MAX_PENDING_COUNT = 50;
-export const INEXACT_ALARM_DELAY_MS = 10 * MINUTE_MS;
+const INEXACT_ALARM_DELAY_MS = 10 * MINUTE_MS;
 
 const PRESS_EVENT: EventType.PRESS = 1;
 const DELIVERED_EVENT: EventType.DELIVERED = 3;

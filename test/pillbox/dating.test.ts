@@ -226,6 +226,18 @@ describe('power loss', () => {
     expect(await listOpeningTimes()).toEqual(['unknown']);
   });
 
+  test('an opening stamped minutes before the last sync keeps its time', async () => {
+    await reconnectAt('07:55');
+    await phone.setInRange(false);
+    phone.pillbox.shiftClock(-1200);
+    await openLidAt('08:05');
+    phone.pillbox.losePower();
+
+    await reconnectAt('12:00');
+
+    expect(await listOpeningTimes()).toEqual([getInstant('07:45')]);
+  });
+
   test('an evening opening stamped in the morning does not take a dose that the box confirmed as missed', async () => {
     await phone.addMedication();
     await reconnectAt('12:00');

@@ -14,7 +14,7 @@ import {ReminderScheduler} from '../../src/features/reminders/ReminderScheduler'
 import {saveSettings} from '../../src/features/settings/settingsCommands';
 import {createTestStore} from '../support/createTestStore';
 
-export const MORNING_SLOT_ID = `${MEDICATION_ID}/2027-01-11/08:00`;
+const MORNING_SLOT_ID = `${MEDICATION_ID}/2027-01-11/08:00`;
 export const LISINOPRIL = {
   id: '00000000-0000-4000-8000-0000000000a2',
   name: 'Lisinopril',

@@ -26,7 +26,7 @@ export const dropRequest = () => Promise.reject(createNetworkError());
 export const dropResponse = request => sendOverHttp(request).then(dropRequest);
 
 /** The shipped runtime on a virtual phone. Replace `transport` to simulate network faults. */
-export class TestApp {
+class TestApp {
   transport = deliverRequest;
 
   constructor({server, phone, clock, email}) {

@@ -6,7 +6,7 @@ import {createIssue} from './issues';
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_TIMES_PER_DAY = 8;
-export const MAX_COMPARTMENT = 28;
+const MAX_COMPARTMENT = 28;
 export const MAX_LEAD_MINUTES = 30;
 export const DOSE_UNITS = ['pill', 'tablet', 'capsule', 'ml', 'drop'] as const;
 export const REPEAT_MINUTES_OPTIONS = [0, 10, 15, 30] as const;

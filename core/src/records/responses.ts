@@ -43,10 +43,6 @@ export const pullResponseSchema = z.object({
   serverTime: instantField,
 });
 
-export const errorResponseSchema = z.object({
-  error: z.object({code: z.string(), message: z.string()}),
-});
-
 export type SessionResponse = z.output<typeof sessionResponseSchema>;
 export type Invite = z.output<typeof inviteSchema>;
 export type CaregiverLink = z.output<typeof caregiverLinkSchema>;

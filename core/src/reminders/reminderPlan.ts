@@ -33,7 +33,11 @@ const listReminderInstants = (
   for (let index = 0; index <= repeatCount; index += 1) {
     instants.push(firstAt + index * repeatMinutes * MINUTE_MS);
   }
-  return instants.filter(at => at <= slot.windowClosesAt);
+  const inWindow = instants.filter(at => at <= slot.windowClosesAt);
+  // A dose that was added within its lead time would otherwise get no reminder at all.
+  return inWindow.some(at => at >= slot.windowOpensAt)
+    ? inWindow
+    : [slot.scheduledAt];
 };
 
 /** Rule 16: the reminders of one instant are one notification. */

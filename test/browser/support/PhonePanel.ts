@@ -58,11 +58,4 @@ export class PhonePanel extends Panel {
         ),
       );
   }
-
-  async saveScreenshot(path: string, {withFrame = false} = {}): Promise<void> {
-    const iframe = this.screen.owner();
-    await (
-      withFrame ? this.page.locator('.phone', {has: iframe}) : iframe
-    ).screenshot({path});
-  }
 }

@@ -37,7 +37,7 @@ export const signIn = async (
 };
 
 /** Ends on the step that offers "Pair pillbox" and "Skip". */
-export const enterNameAndAllowPermissions = async (
+const enterNameAndAllowPermissions = async (
   phone: FrameLocator,
   name: string,
 ): Promise<void> => {

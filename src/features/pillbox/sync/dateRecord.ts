@@ -1,11 +1,8 @@
-import {MINUTE_MS, type Instant} from '@lidwell/core';
+import {GROSS_CLOCK_ERROR_MS, type Instant} from '@lidwell/core';
 
 import type {LogRecord} from '../PillboxLink';
 import {findOffsetMs, type EraOffsets} from './eraOffsets';
 import {CLOCK_TOLERANCE_MS} from './measureStatus';
-
-// Covers the clock tolerance of this phone and of the phone that set `lastSeenAt`.
-const LAST_SEEN_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export type DatingContext = {
   offsets: EraOffsets;
@@ -22,7 +19,7 @@ const getEarliestInstant = (
   receivedAt: Instant,
 ): Instant =>
   record.era !== currentEra && lastSeenAt !== null && lastSeenAt <= receivedAt
-    ? lastSeenAt - LAST_SEEN_TOLERANCE_MS
+    ? lastSeenAt - GROSS_CLOCK_ERROR_MS
     : 0;
 
 /** Returns when the lid opened by the phone's clock, or null if that cannot be known. */
