@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useStore} from 'zustand';
 
 import type {VirtualNotification} from '../../standIns/VirtualNotificationCenter';
@@ -5,27 +6,30 @@ import {formatInstant} from '../bench/benchTime';
 import type {BenchPhone} from '../phone/BenchPhone';
 import {Disclosure} from './controls';
 
-const NotificationText = ({
-  phone,
-  notification,
-}: {
-  phone: BenchPhone;
-  notification: VirtualNotification;
-}) => {
-  const timezone = useStore(
-    phone.system.settings,
-    settings => settings.timezone,
-  );
-  return (
-    <div>
-      <strong>{notification.title}</strong>
-      <p className="hint">
-        {formatInstant(notification.at, 'ddd HH:mm', timezone)} ·{' '}
-        {notification.body}
-      </p>
-    </div>
-  );
-};
+// Memoised, because this list renders on the same thread as the app.
+const NotificationText = memo(
+  ({
+    phone,
+    notification,
+  }: {
+    phone: BenchPhone;
+    notification: VirtualNotification;
+  }) => {
+    const timezone = useStore(
+      phone.system.settings,
+      settings => settings.timezone,
+    );
+    return (
+      <div>
+        <strong>{notification.title}</strong>
+        <p className="hint">
+          {formatInstant(notification.at, 'ddd HH:mm', timezone)} ·{' '}
+          {notification.body}
+        </p>
+      </div>
+    );
+  },
+);
 
 export const DisplayedNotifications = ({phone}: {phone: BenchPhone}) => {
   const {notificationCenter} = phone;

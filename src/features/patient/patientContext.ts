@@ -27,10 +27,17 @@ export const PatientContext = createContext<Patient | null>(null);
 export const usePatient = () =>
   useRequiredContext(PatientContext, 'PatientContext');
 
-export const usePatientSummaryQuery = (ownerId: string) =>
-  useLocalQuery(['patient', ownerId], sql => loadPatientSummary(sql, ownerId), {
-    throwOnError: true,
-  });
+export const usePatientSummaryQuery = (ownerId: string) => {
+  const {clock} = useServices();
+  return useLocalQuery(
+    ['patient', ownerId],
+    async sql => {
+      const summary = await loadPatientSummary(sql, ownerId);
+      return summary && {...summary, loadedAt: clock.now()};
+    },
+    {throwOnError: true},
+  );
+};
 
 /** Formats instants in the patient's zone and the phone's 12- or 24-hour clock. */
 export const useTimeFormat = () => {

@@ -2,12 +2,14 @@ import {MINUTE_MS, type Instant} from '@lidwell/core';
 import {useEffect, useState} from 'react';
 
 import type {CancelTimer} from '../../shared/clock';
-import {useServices, useSession} from '../session/sessionContext';
+import {useServices} from '../session/sessionContext';
 
-/** Returns phone time plus `offsetMs`, updated whenever a status can change: each minute, on foreground and on commit. */
-export const useNow = (offsetMs = 0): Instant => {
+/**
+ * Returns phone time plus `offsetMs`, updated each minute and on foreground. It is never before
+ * `dataLoadedAt`, because a window can open at the instant of a save.
+ */
+export const useNow = (dataLoadedAt: Instant = 0, offsetMs = 0): Instant => {
   const {clock, lifecycle} = useServices();
-  const {store} = useSession();
   const [phoneNow, setPhoneNow] = useState(() => clock.now());
 
   useEffect(() => {
@@ -25,15 +27,12 @@ export const useNow = (offsetMs = 0): Instant => {
       scheduleUpdate();
     };
     scheduleUpdate();
-    const subscriptions = [
-      lifecycle.subscribe(updateNow),
-      store.onCommit(updateNow),
-    ];
+    const unsubscribe = lifecycle.subscribe(updateNow);
     return () => {
       cancelTimer();
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      unsubscribe();
     };
-  }, [clock, lifecycle, store, offsetMs]);
+  }, [clock, lifecycle, offsetMs]);
 
-  return phoneNow + offsetMs;
+  return Math.max(phoneNow, dataLoadedAt) + offsetMs;
 };

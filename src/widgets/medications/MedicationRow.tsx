@@ -1,3 +1,6 @@
+import type {LocalDate} from '@lidwell/core';
+import {memo} from 'react';
+
 import {formatMedicationName} from '../../features/localisation/formatters';
 import type {ScheduledMedication} from '../../features/medications/medicationQueries';
 import {describeSchedule} from '../../features/medications/scheduleDescription';
@@ -6,27 +9,42 @@ import {usePatient, useTimeFormat} from '../../features/patient/patientContext';
 import {ListRow} from '../../shared/ui/ListRow';
 import {MedicationEmblem} from './MedicationEmblem';
 
-export const MedicationRow = ({
-  medication,
-}: {
-  medication: ScheduledMedication;
-}) => {
-  const navigation = useMainNavigation();
+type MedicationRowProps = {medication: ScheduledMedication};
+
+// Memoised, because the Medications tab stays mounted while each lid opening updates the patient.
+const MedicationRowView = memo(
+  ({
+    medication,
+    today,
+    uses24HourClock,
+  }: MedicationRowProps & {today: LocalDate; uses24HourClock: boolean}) => {
+    const navigation = useMainNavigation();
+    return (
+      <ListRow
+        leading={
+          <MedicationEmblem
+            doseUnit={medication.doseUnit}
+            colour={medication.colour}
+          />
+        }
+        title={formatMedicationName(medication)}
+        details={describeSchedule(medication.schedule, today, uses24HourClock)}
+        onPress={() =>
+          navigation.navigate('MedicationEditor', {medicationId: medication.id})
+        }
+      />
+    );
+  },
+);
+
+export const MedicationRow = ({medication}: MedicationRowProps) => {
   const {today} = usePatient();
   const {uses24HourClock} = useTimeFormat();
   return (
-    <ListRow
-      leading={
-        <MedicationEmblem
-          doseUnit={medication.doseUnit}
-          colour={medication.colour}
-        />
-      }
-      title={formatMedicationName(medication)}
-      details={describeSchedule(medication.schedule, today, uses24HourClock)}
-      onPress={() =>
-        navigation.navigate('MedicationEditor', {medicationId: medication.id})
-      }
+    <MedicationRowView
+      medication={medication}
+      today={today}
+      uses24HourClock={uses24HourClock}
     />
   );
 };

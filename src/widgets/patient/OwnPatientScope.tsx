@@ -18,7 +18,7 @@ export const OwnPatientScope = ({children}: PropsWithChildren) => {
     pillbox.state,
     ({status}) => status === 'connected' || status === 'syncing',
   );
-  const now = useNow();
+  const now = useNow(summary?.loadedAt);
   if (!summary) {
     return <LaunchPage />;
   }

@@ -2,27 +2,32 @@ import {getLocalDate} from '@lidwell/core';
 import {useEffect, type PropsWithChildren} from 'react';
 
 import {getFollowedSyncState} from '../../features/caregivers/dataFreshness';
-import {useServerTime} from '../../features/caregivers/useServerTime';
 import {useMainNavigation} from '../../features/navigation/routes';
 import {
   PatientContext,
   usePatientSummaryQuery,
 } from '../../features/patient/patientContext';
+import {useNow} from '../../features/patient/useNow';
 import {useAccountState} from '../../features/session/accountState';
 import {useSession} from '../../features/session/sessionContext';
+import {usePullStateQuery} from '../../features/sync/syncHooks';
 
 type ScopeProps = PropsWithChildren<{ownerId: string}>;
 
 /** Provides a followed patient, read-only and by the server's clock. */
 export const FollowedPatientScope = ({ownerId, children}: ScopeProps) => {
   const summary = usePatientSummaryQuery(ownerId).data;
-  const serverTime = useServerTime();
-  if (!summary || !serverTime) {
+  const pullState = usePullStateQuery().data;
+  const now = useNow(summary?.loadedAt, pullState?.serverClockOffsetMs);
+  if (!summary || !pullState?.lastPulledAt) {
     return null;
   }
-  const {now, lastPulledAt} = serverTime;
   const today = getLocalDate(now, summary.settings.timezone);
-  const pillboxSync = getFollowedSyncState(summary.device, lastPulledAt, now);
+  const pillboxSync = getFollowedSyncState(
+    summary.device,
+    pullState.lastPulledAt,
+    now,
+  );
   return (
     <PatientContext
       value={{...summary, isReadOnly: true, now, today, pillboxSync}}>
