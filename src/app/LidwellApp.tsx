@@ -13,6 +13,7 @@ import {i18n} from '../features/localisation/i18n';
 import type {AppRuntime} from '../features/session/AppRuntime';
 import {RuntimeContext} from '../features/session/sessionContext';
 import {RecoveryScreen} from '../screens/startup/RecoveryScreen';
+import {DarkModeContext} from '../shared/ui/themeHooks';
 import {ToastHost} from '../shared/ui/ToastHost';
 import {createQueryClient} from './createQueryClient';
 import {RootNavigator} from './RootNavigator';
@@ -25,19 +26,23 @@ export const LidwellApp = ({runtime}: {runtime: AppRuntime}) => {
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <ErrorBoundary
-                fallbackRender={({resetErrorBoundary}) => (
-                  <RecoveryScreen onRetry={resetErrorBoundary} />
-                )}
-                onError={error => logError('render', error)}>
-                <RootNavigator />
-              </ErrorBoundary>
-              <ToastHost />
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
+          <DarkModeContext value={isDark}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar
+                  barStyle={isDark ? 'light-content' : 'dark-content'}
+                />
+                <ErrorBoundary
+                  fallbackRender={({resetErrorBoundary}) => (
+                    <RecoveryScreen onRetry={resetErrorBoundary} />
+                  )}
+                  onError={error => logError('render', error)}>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <ToastHost />
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </DarkModeContext>
         </QueryClientProvider>
       </I18nextProvider>
     </RuntimeContext>

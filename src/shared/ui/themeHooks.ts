@@ -1,9 +1,13 @@
-import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {createContext, use} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {DARK_COLORS, LIGHT_COLORS, type Colors} from './theme';
 
+/** Provided once, so that each text and icon needs no subscription to the system's appearance. */
+export const DarkModeContext = createContext(false);
+
 export const useColors = (): Colors =>
-  useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  use(DarkModeContext) ? DARK_COLORS : LIGHT_COLORS;
 
 /** Returns a hook that gives the style sheet for the current colour scheme. */
 export const createThemedStyles = <
@@ -14,7 +18,7 @@ export const createThemedStyles = <
   const lightStyles = StyleSheet.create(defineStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(defineStyles(DARK_COLORS));
   return function useStyles(): Styles {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(DarkModeContext) ? darkStyles : lightStyles;
   };
 };
 
