@@ -30,8 +30,14 @@ const toWallClockMs = (instant: Instant, timezone: string): number =>
 export const getLocalDate = (instant: Instant, timezone: string): LocalDate =>
   toLocalDate(getUtcEpochDay(toWallClockMs(instant, timezone)));
 
+const formatMinuteOfDay = memoize((minute: number): WallTime =>
+  new Date(minute * MINUTE_MS).toISOString().slice(11, 16),
+);
+
 export const getWallTime = (instant: Instant, timezone: string): WallTime =>
-  new Date(toWallClockMs(instant, timezone)).toISOString().slice(11, 16);
+  formatMinuteOfDay(
+    Math.floor((toWallClockMs(instant, timezone) % DAY_MS) / MINUTE_MS),
+  );
 
 export const haveSameUtcOffset = (
   firstTimezone: string,
