@@ -16,7 +16,7 @@ import type {SharedFile} from '../../app/services';
 import {loadDoseLog} from '../doses/doseQueries';
 import {i18n} from '../localisation/i18n';
 import {getSettings} from '../settings/settingsQueries';
-import {AccountStore} from '../storage/AccountStore';
+import type {AccountStore} from '../storage/AccountStore';
 import {findHistoryStart, listRecords} from '../storage/recordRepository';
 import {COLUMNS, createRows} from './historyRows';
 
