@@ -19,7 +19,9 @@ test('a new user opens the lid, and the dose turns taken and its repeats go', as
   await bench.setClock('08:10');
 
   await expect(morningDose).toContainText('Due');
-  await expect(bench.phonePanel.notifications).toHaveText([/Metformin 500 mg/]);
+  await expect(bench.phonePanel.notifications).toHaveText([
+    /Metformin 500\smg/,
+  ]);
   await expect.poll(getNextReminderInstant).toBe(getInstant('08:15'));
 
   await bench.openLid(1);

@@ -2,6 +2,7 @@ import {
   canMarkSlot,
   canUndoSlot,
   getUtcMidnight,
+  type Change,
   type DoseAction,
   type DoseSlot,
   type Mark,
@@ -23,11 +24,11 @@ const getSlot = async (
   return slot;
 };
 
-const appendDoseAction = async (
+const createDoseAction = async (
   transaction: StoreTransaction,
   slot: DoseSlot,
   fields: Pick<DoseAction, 'kind' | 'note' | 'lidEventId'>,
-): Promise<void> => {
+): Promise<Change> => {
   const recentActions = await listFactsBetween(
     transaction.sql,
     transaction.ownerId,
@@ -41,17 +42,15 @@ const appendDoseAction = async (
       .filter(action => action.slotId === slot.id)
       .map(action => action.at + 1),
   );
-  await transaction.saveChanges([
-    {
-      type: 'doseAction',
-      record: {
-        ...transaction.createRecordFields(at),
-        ...fields,
-        at,
-        slotId: slot.id,
-      },
+  return {
+    type: 'doseAction',
+    record: {
+      ...transaction.createRecordFields(at),
+      ...fields,
+      at,
+      slotId: slot.id,
     },
-  ]);
+  };
 };
 
 /** Rule 13. */
@@ -59,13 +58,17 @@ export const markSlots = async (
   transaction: StoreTransaction,
   {slotIds, mark}: {slotIds: readonly string[]; mark: Mark},
 ): Promise<void> => {
+  const changes: Change[] = [];
   for (const slotId of slotIds) {
     const slot = await getSlot(transaction, slotId);
     if (!canMarkSlot(slot)) {
       throw new CommandRefusedError('slotAlreadyResolved');
     }
-    await appendDoseAction(transaction, slot, {...mark, lidEventId: null});
+    changes.push(
+      await createDoseAction(transaction, slot, {...mark, lidEventId: null}),
+    );
   }
+  await transaction.saveChanges(changes);
 };
 
 /** Skips as part of a plan change. A slot that was resolved or removed since the preview is left alone. */
@@ -73,16 +76,20 @@ export const skipUnresolvedSlots = async (
   transaction: StoreTransaction,
   slotIds: readonly string[],
 ): Promise<void> => {
+  const changes: Change[] = [];
   for (const slotId of slotIds) {
     const slot = await findSlot(transaction.sql, transaction.ownerId, slotId);
     if (slot && canMarkSlot(slot)) {
-      await appendDoseAction(transaction, slot, {
-        kind: 'skipped',
-        note: null,
-        lidEventId: null,
-      });
+      changes.push(
+        await createDoseAction(transaction, slot, {
+          kind: 'skipped',
+          note: null,
+          lidEventId: null,
+        }),
+      );
     }
   }
+  await transaction.saveChanges(changes);
 };
 
 /** Rule 14: clears the slot's mark or, if it has none, unmatches its opening. */
@@ -90,23 +97,29 @@ export const undoSlots = async (
   transaction: StoreTransaction,
   slotIds: readonly string[],
 ): Promise<void> => {
+  const changes: Change[] = [];
   for (const slotId of slotIds) {
     const slot = await getSlot(transaction, slotId);
     if (!canUndoSlot(slot, transaction.now)) {
       throw new CommandRefusedError('undoUnavailable');
     }
     if (slot.mark === null) {
-      await appendDoseAction(transaction, slot, {
-        kind: 'unmatch',
-        note: null,
-        lidEventId: slot.lidEventId,
-      });
+      changes.push(
+        await createDoseAction(transaction, slot, {
+          kind: 'unmatch',
+          note: null,
+          lidEventId: slot.lidEventId,
+        }),
+      );
     } else {
-      await appendDoseAction(transaction, slot, {
-        kind: 'unmark',
-        note: null,
-        lidEventId: null,
-      });
+      changes.push(
+        await createDoseAction(transaction, slot, {
+          kind: 'unmark',
+          note: null,
+          lidEventId: null,
+        }),
+      );
     }
   }
+  await transaction.saveChanges(changes);
 };

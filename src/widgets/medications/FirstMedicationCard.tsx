@@ -15,7 +15,6 @@ export const FirstMedicationCard = () => {
         title={t('medications:empty.title')}
         message={t('medications:empty.message')}>
         <Button
-          icon="plus"
           label={t('medications:empty.action')}
           onPress={() => navigation.navigate('MedicationEditor')}
         />
