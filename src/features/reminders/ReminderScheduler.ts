@@ -141,7 +141,7 @@ export class ReminderScheduler {
     const errors: unknown[] = [];
     const recordError = (error: unknown) => errors.push(error);
 
-    // Cancel first: it is what the user waits for, and it makes room under the system's cap.
+    // Cancel first: it is what the user waits for, and it frees capacity under the system's cap.
     if (diff.pendingIdsToCancel.length > 0) {
       diff.pendingIdsToCancel.forEach(id => this.armedIds.delete(id));
       await notifications
