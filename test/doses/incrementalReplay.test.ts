@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@lidwell/core';
+import {computeSlotDiff, DAY_MS, MINUTE_MS} from '@lidwell/core';
 import {range} from 'es-toolkit';
 
 import {
@@ -142,3 +142,25 @@ test('a late-arriving earliest zone moves every slot before it', async () => {
     scheduledAt: Date.parse('2026-12-21T08:00Z'),
   });
 });
+
+test.each([
+  [11, 0],
+  [400, 1],
+])(
+  'a replay of %i days yields to the event loop %i times',
+  async (dayCount, yieldCount) => {
+    const source = {
+      loadTimingChanges: async () => [buildTimingChange()],
+      loadSchedules: async () => [buildSchedule()],
+      loadLidEvents: async () => [],
+      loadDoseActions: async () => [],
+      loadSlots: async () => [],
+      loadHorizonDate: async () => null,
+      yieldToEventLoop: jest.fn(),
+    };
+
+    await computeSlotDiff(source, 0, getInstant('12:00') + dayCount * DAY_MS);
+
+    expect(source.yieldToEventLoop).toHaveBeenCalledTimes(yieldCount);
+  },
+);

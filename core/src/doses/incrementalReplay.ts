@@ -16,13 +16,16 @@ import {
 import {getLocalDate} from '../time/timezone';
 import {getSlotMidnight} from './changeScope';
 import {REOPEN_INTERVAL_MS} from './matchingRules';
-import {replayFacts} from './replay';
+import {replayEachMedication} from './replay';
 import type {DoseSlot} from './slot';
 import {SLOT_REACH_DAYS} from './SlotCalendar';
 import {findFirstTimezoneChange, getLatestTiming} from './timing';
 
 /** Slots are stored through this many days after today. */
 export const HORIZON_DAYS = 14;
+
+// More slots than one medication has in a routine replay.
+const LONG_REPLAY_SLOT_COUNT = 250;
 
 export type SlotDiff = {
   /** Every slot of the replayed dates, changed or not. */
@@ -41,6 +44,8 @@ export type SlotSource = {
   loadSlots(fromDate: LocalDate): Promise<DoseSlot[]>;
   /** Returns the `horizonDate` of the last stored diff, or null if there is none. */
   loadHorizonDate(): Promise<LocalDate | null>;
+  /** Lets other work run between the medications of a long replay. */
+  yieldToEventLoop(): Promise<unknown>;
 };
 
 /** The first date with a slot that facts from `rematchFrom` on can alter. A mark can name a much older slot. */
@@ -140,10 +145,17 @@ export const computeSlotDiff = async (
     schedules: await source.loadSchedules(),
     ...(await loadRecentFacts(source, fromDate)),
   };
-  const replayedSlots = replayFacts(facts, horizonDate, {
+  const slotsByMedication: DoseSlot[][] = [];
+  for (const slots of replayEachMedication(facts, horizonDate, {
     fromDate,
     rematchFrom,
     storedMatches,
-  });
+  })) {
+    slotsByMedication.push(slots);
+    if (slots.length > LONG_REPLAY_SLOT_COUNT) {
+      await source.yieldToEventLoop();
+    }
+  }
+  const replayedSlots = slotsByMedication.flat();
   return {...diffSlots(storedSlots, replayedSlots), replayedSlots, horizonDate};
 };

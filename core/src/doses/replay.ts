@@ -147,15 +147,12 @@ const replayMedication = (
   return calendar.listSlotsThrough(horizonDay);
 };
 
-/**
- * Computes the slots that an always-connected phone would have shown, through
- * `horizonDate`, by applying the facts in the order in which they happened.
- */
-export const replayFacts = (
+/** Like `replayFacts`, but computes one medication's slots at each step. */
+export function* replayEachMedication(
   facts: Facts,
   horizonDate: LocalDate,
   checkpoint?: ReplayCheckpoint,
-): DoseSlot[] => {
+): Generator<DoseSlot[]> {
   const lidEvents = facts.lidEvents.filter(isMatchable).sort(compareOpenings);
   const schedulesByMedication = groupBy(
     facts.schedules,
@@ -165,14 +162,21 @@ export const replayFacts = (
     facts.doseActions,
     action => parseSlotId(action.slotId).medicationId,
   );
-  return Object.entries(schedulesByMedication).flatMap(
-    ([medicationId, schedules]) => {
-      const doseActions = actionsByMedication[medicationId] ?? [];
-      return replayMedication(
-        {timingChanges: facts.timingChanges, schedules, lidEvents, doseActions},
-        horizonDate,
-        checkpoint,
-      );
-    },
-  );
-};
+  for (const [medicationId, schedules] of Object.entries(
+    schedulesByMedication,
+  )) {
+    const doseActions = actionsByMedication[medicationId] ?? [];
+    yield replayMedication(
+      {timingChanges: facts.timingChanges, schedules, lidEvents, doseActions},
+      horizonDate,
+      checkpoint,
+    );
+  }
+}
+
+/**
+ * Computes the slots that an always-connected phone would have shown, through
+ * `horizonDate`, by applying the facts in the order in which they happened.
+ */
+export const replayFacts = (facts: Facts, horizonDate: LocalDate): DoseSlot[] =>
+  Array.from(replayEachMedication(facts, horizonDate)).flat();

@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+
 import {
   addDays,
   computeSlotDiff,
@@ -59,6 +61,7 @@ export const refreshSlots = async (
     loadDoseActions: since => listFactsSince(manager, id, 'doseAction', since),
     loadSlots: fromDate => listSlots(manager, id, fromDate),
     loadHorizonDate: () => Promise.resolve(account.horizonDate),
+    yieldToEventLoop: setImmediate,
   };
   const diff = await computeSlotDiff(
     source,

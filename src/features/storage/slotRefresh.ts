@@ -62,6 +62,8 @@ export const refreshSlots = async (
       listFactsBetween(sql, ownerId, 'doseAction', since),
     loadSlots: fromDate => listSlotsFrom(sql, ownerId, fromDate),
     loadHorizonDate: () => Promise.resolve(state.horizonDate),
+    // A query completes on SQLite's thread, even in the background where a timer would not fire.
+    yieldToEventLoop: () => sql.execute('SELECT 1'),
   };
   // A clock that was reset into the past must not pull the horizon back, which would cancel every reminder.
   const {lastPulledAt} = await pullStateValue.read(sql);

@@ -11,7 +11,7 @@ import {
   type LocalDate,
   type SlotDiff,
 } from '@lidwell/core';
-import {groupBy, uniq} from 'es-toolkit';
+import {chunk, groupBy, uniq} from 'es-toolkit';
 
 import {decodeDaySlots, encodeDaySlots} from './slotEncoding';
 import {replaceRows, type SqlExecutor} from './sql';
@@ -65,8 +65,11 @@ export const findSlot = async (
   return slots.find(slot => slot.id === slotId);
 };
 
+// Encoding years of slots in one step would freeze the screen.
+const DATES_PER_WRITE = 100;
+
 /** Rewrites each date on which a slot changed. */
-export const applySlotDiff = (
+export const applySlotDiff = async (
   sql: SqlExecutor,
   ownerId: string,
   diff: SlotDiff,
@@ -75,14 +78,16 @@ export const applySlotDiff = (
     [...diff.upsertedSlots, ...diff.deletedSlots].map(slot => slot.date),
   );
   const slotsByDate = groupBy(diff.replayedSlots, slot => slot.date);
-  return replaceRows(
-    sql,
-    'slot_days',
-    ['owner_id', 'date', 'slots'],
-    changedDates.map(date => [
-      ownerId,
-      date,
-      encodeDaySlots((slotsByDate[date] ?? []).sort(compareSlots)),
-    ]),
-  );
+  for (const dates of chunk(changedDates, DATES_PER_WRITE)) {
+    await replaceRows(
+      sql,
+      'slot_days',
+      ['owner_id', 'date', 'slots'],
+      dates.map(date => [
+        ownerId,
+        date,
+        encodeDaySlots((slotsByDate[date] ?? []).sort(compareSlots)),
+      ]),
+    );
+  }
 };
