@@ -63,6 +63,7 @@ test('a caregiver who has been offline for six hours sees how old the data is', 
   await expect(
     getText(bench.secondPhone, 'Last updated 6 hours ago'),
   ).toBeVisible();
+  await auditScreen(bench.secondPhonePanel, 'states/following-offline');
   await openPatient(bench);
   await expect(getMorningDose(bench)).toContainText('awaiting sync');
   await auditScreen(bench.secondPhonePanel, 'states/caregiver-offline');

@@ -6,6 +6,7 @@ import {
   getTextField,
 } from './support/appSteps';
 import {expect, test} from './support/fixtures';
+import {auditScreen} from './support/screenAudit';
 import {
   getHeading,
   getNextReminderInstant,
@@ -119,6 +120,7 @@ test('History qualifies a miss that is awaiting sync', async ({bench}) => {
       '1 missed dose is awaiting sync, and may have been taken',
     ),
   ).toBeVisible();
+  await auditScreen(bench.phonePanel, 'states/history-awaiting-sync');
 });
 
 test('statuses catch up after the app was suspended', async ({bench}) => {
