@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 
 import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations';
 import {
+  addDays,
   getUtcEpochDay,
   toEpochDay,
   toLocalDate,
@@ -86,3 +87,6 @@ export const resolveWallTime = (
 
 export const getStartOfDate = (date: LocalDate, timezone: string): Instant =>
   resolveWallTime(date, '00:00', timezone);
+
+export const getNextMidnight = (now: Instant, timezone: string): Instant =>
+  getStartOfDate(addDays(getLocalDate(now, timezone), 1), timezone);

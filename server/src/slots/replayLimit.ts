@@ -32,7 +32,7 @@ const estimateSlotCount = (
     ),
   );
 
-/** A replay is synchronous and in memory, so one oversized account could stall every patient's alerts. */
+/** A replay holds every slot in memory, so one oversized account could stall every patient's alerts. */
 export const assertWithinReplayLimit = (
   schedules: readonly Schedule[],
   now: Instant,

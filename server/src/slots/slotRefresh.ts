@@ -1,12 +1,10 @@
 import {setImmediate} from 'node:timers/promises';
 
 import {
-  addDays,
   computeSlotDiff,
   getEarliestAffectedInstant,
   getLatestTiming,
-  getLocalDate,
-  getStartOfDate,
+  getNextMidnight,
   type Change,
   type DoseSlot,
   type Instant,
@@ -36,9 +34,6 @@ export const markSlotsStale = async (
     );
   }
 };
-
-const getNextMidnight = (now: Instant, timezone: string): Instant =>
-  getStartOfDate(addDays(getLocalDate(now, timezone), 1), timezone);
 
 /**
  * Replays the account's stale slots, extends them to the horizon of `now`, and

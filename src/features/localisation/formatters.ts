@@ -1,4 +1,5 @@
 import {
+  getUtcMidnight,
   getWallTime,
   MINUTE_MS,
   toEpochDay,
@@ -28,7 +29,7 @@ export const formatDate = (
   date: LocalDate,
   style: 'long' | 'short' | 'dayMonth' | 'withYear' | 'weekday',
 ): string =>
-  moment.utc(Date.parse(date)).format(i18n.t(`common:dateFormat.${style}`));
+  moment.utc(getUtcMidnight(date)).format(i18n.t(`common:dateFormat.${style}`));
 
 /** Formats `date` for the middle of a sentence: "today", "tomorrow", "yesterday" or "Mon 11 Jan". */
 export const formatRelativeDate = (

@@ -25,8 +25,7 @@ const formatSlotName = (
   formatMedicationName({
     // A paged pull can deliver a schedule before its medication.
     name:
-      medicationNames.get(medicationId) ??
-      i18n.t('reminders:unnamedMedication'),
+      medicationNames.get(medicationId) ?? i18n.t('doses:unnamedMedication'),
     strength,
   });
 

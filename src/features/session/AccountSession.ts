@@ -1,4 +1,4 @@
-import {addDays, getLocalDate, getStartOfDate} from '@lidwell/core';
+import {getNextMidnight} from '@lidwell/core';
 
 import type {Services} from '../../app/services';
 import type {CancelTimer} from '../../shared/clock';
@@ -159,13 +159,9 @@ export class AccountSession {
     const {clock, ownerId} = this.store;
     const {timezone} = await this.store.read(sql => getSettings(sql, ownerId));
     const now = clock.now();
-    const nextMidnight = getStartOfDate(
-      addDays(getLocalDate(now, timezone), 1),
-      timezone,
-    );
     this.cancelMidnightTimer = clock.startTimer(
       () => void this.refreshForCurrentTime(),
-      nextMidnight - now,
+      getNextMidnight(now, timezone) - now,
     );
   }
 }
